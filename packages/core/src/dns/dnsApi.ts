@@ -1,0 +1,7 @@
+import type { AzureClient } from '../http/azureClient'
+
+export type DnsApi = object
+
+export function createDnsApi(_client: AzureClient): DnsApi {
+  return {}
+}

@@ -1,0 +1,4 @@
+export * from './contentTypes'
+export * from './generateValue'
+export * from './valueSize'
+export * from './writeSecret'
