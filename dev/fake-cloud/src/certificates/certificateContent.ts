@@ -1,0 +1,3 @@
+export interface CertificateContent {
+  subject: string
+}

@@ -1,0 +1,3 @@
+import type { VaultRoute } from '../http/routing'
+
+export const backupRoutes: VaultRoute[] = []

@@ -1,0 +1,3 @@
+export interface KeyContent {
+  kty: string
+}

@@ -1,0 +1,3 @@
+import type { CloudState } from '../state/cloudState'
+
+export function seedSampleVaultResources(_state: CloudState): void {}

@@ -1,0 +1,3 @@
+import type { ManagementRoute } from '../http/routing'
+
+export const vaultManagementRoutes: ManagementRoute[] = []
