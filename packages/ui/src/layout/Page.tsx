@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react'
+import { RefreshControl } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ButtonRow } from '../base/ButtonRow'
+import { YStack } from '../base/Stacks'
+import { PAGE_MARGIN } from '../theme/tamaguiConfig'
+import { useRefreshControl } from './useRefreshControl'
+
+/** Keeps lines readable in a tablet's detail pane. */
+export const contentColumnStyle = { width: '100%', maxWidth: 760, alignSelf: 'center' } as const
+
+const FOCUSED_FIELD_MARGIN = 48
+
+/** Buttons fixed below the content. They stay above the keyboard. */
+export function PageFooter({
+  children,
+  onHeightChange,
+}: {
+  children: ReactNode
+  onHeightChange?(height: number): void
+}): ReactNode {
+  const insets = useSafeAreaInsets()
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <YStack
+        backgroundColor="background"
+        borderTopWidth={1}
+        borderColor="line"
+        pb={insets.bottom}
+        onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height - insets.bottom)}
+      >
+        <YStack style={contentColumnStyle} px={PAGE_MARGIN} py="3">
+          <ButtonRow>{children}</ButtonRow>
+        </YStack>
+      </YStack>
+    </KeyboardStickyView>
+  )
+}
+
+export interface PageProps {
+  /** Fixed above the content. */
+  header?: ReactNode
+  /** One button, or an array of keyed buttons that share the row. */
+  footer?: ReactNode
+  /** False when the content scrolls itself, as a list does. The content then sets its own margins. */
+  isScrollable?: boolean
+  onRefresh?(): Promise<unknown>
+  children: ReactNode
+}
+
+export function Page({ header, footer, isScrollable = true, onRefresh, children }: PageProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+  const refreshControl = useRefreshControl(onRefresh)
+  const paddingBottom = PAGE_MARGIN + (footer ? 0 : insets.bottom)
+
+  return (
+    <YStack flex={1} backgroundColor="background" pt={insets.top} pl={insets.left} pr={insets.right}>
+      <YStack style={contentColumnStyle}>{header}</YStack>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl && <RefreshControl {...refreshControl} />}
+          contentContainerStyle={[
+            contentColumnStyle,
+            { flexGrow: 1, gap: 16, paddingHorizontal: PAGE_MARGIN, paddingBottom },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <YStack flex={1} style={contentColumnStyle}>
+          {children}
+        </YStack>
+      )}
+      {footer ? <PageFooter onHeightChange={setFooterHeight}>{footer}</PageFooter> : null}
+    </YStack>
+  )
+}

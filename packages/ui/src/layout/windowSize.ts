@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native'
+
+const WIDE_MIN_WIDTH = 720
+const LARGE_FONT_SCALE = 1.3
+
+/** True when the window has room for the rail and two panes. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDE_MIN_WIDTH
+}
+
+/** True when controls that normally share a row need a row each. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE
+}
