@@ -1,0 +1,64 @@
+import type { ExpoConfig } from 'expo/config'
+import { version } from './package.json'
+
+const VARIANTS = {
+  development: { nameSuffix: ' (Dev)', identifier: 'app.keystow.dev', scheme: 'keystow-dev' },
+  preview: { nameSuffix: ' (Preview)', identifier: 'app.keystow.preview', scheme: 'keystow-preview' },
+  production: { nameSuffix: '', identifier: 'app.keystow', scheme: 'keystow' },
+}
+
+const variantName = process.env.APP_VARIANT ?? 'production'
+if (!Object.hasOwn(VARIANTS, variantName)) {
+  throw new Error(`APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}, got "${variantName}"`)
+}
+const variant = VARIANTS[variantName as keyof typeof VARIANTS]
+
+const config: ExpoConfig = {
+  name: `Keystow${variant.nameSuffix}`,
+  slug: 'keystow',
+  version,
+  scheme: variant.scheme,
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: variant.identifier,
+    supportsTablet: true,
+  },
+  android: {
+    package: variant.identifier,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#1558D6',
+    },
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 96,
+        backgroundColor: '#F0F5FF',
+        dark: { backgroundColor: '#1A2233' },
+      },
+    ],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Keystow uses Face ID to confirm that it is you before it shows or copies a secret.' },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+  extra: {
+    // Each cloud needs its own app registration. Without one, the sign-in screen asks for the user's own.
+    builtInClientIds: {
+      commercial: process.env.KEYSTOW_CLIENT_ID_COMMERCIAL,
+      usgov: process.env.KEYSTOW_CLIENT_ID_USGOV,
+      china: process.env.KEYSTOW_CLIENT_ID_CHINA,
+    },
+  },
+}
+
+export default config

@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router/stack'
+import type { ReactNode } from 'react'
+import { RouteErrorBoundary } from '../../components/errors/RouteErrorBoundary'
+import { ScopeProvider } from '../../components/shell/ScopeProvider'
+import { SplitView } from '../../components/shell/SplitView'
+import { StatusBanners } from '../../components/shell/StatusBanners'
+import { SettingsScreen } from '../../features/settings/SettingsScreen'
+import { VaultListScreen } from '../../features/vaults/VaultListScreen'
+
+// A deep link opens on top of the tabs, so that Back leads somewhere.
+export const unstable_settings = { anchor: '(tabs)' }
+
+const LIST_PANES = { index: VaultListScreen, settings: SettingsScreen }
+
+export default function AccountLayout(): ReactNode {
+  return (
+    <ScopeProvider>
+      <StatusBanners>
+        <SplitView listPanes={LIST_PANES}>
+          <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RouteErrorBoundary} />
+        </SplitView>
+      </StatusBanners>
+    </ScopeProvider>
+  )
+}

@@ -1,0 +1,25 @@
+import { OverlayProvider } from '@keystow/ui'
+import { Stack } from 'expo-router/stack'
+import type { ReactNode } from 'react'
+import { RouteErrorBoundary } from '../components/errors/RouteErrorBoundary'
+import { AppProviders } from '../components/shell/AppProviders'
+import { useActiveScope } from '../stores/useScope'
+
+export default function RootLayout(): ReactNode {
+  const hasScope = useActiveScope() !== null
+  return (
+    <AppProviders>
+      <OverlayProvider>
+        <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RouteErrorBoundary}>
+          <Stack.Protected guard={hasScope} redirectTo="welcome">
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!hasScope} redirectTo="(app)">
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+          <Stack.Screen name="sign-in" />
+        </Stack>
+      </OverlayProvider>
+    </AppProviders>
+  )
+}

@@ -1,0 +1,67 @@
+import { IconButton, PAGE_MARGIN, Page, type PageProps, PageTitle, useIsWide, XStack, YStack } from '@keystow/ui'
+import { useLingui } from '@lingui/react/macro'
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
+import type { ReactNode } from 'react'
+import { goBack } from './navigation'
+
+export interface ScreenProps extends Omit<PageProps, 'header'> {
+  title: string
+  subtitle?: string
+  /** Icon buttons at the top right. */
+  actions?: ReactNode
+  /** Fixed below the title, such as tabs or the failure of a save. */
+  accessory?: ReactNode
+}
+
+export function BackButton({ onPress = goBack }: { onPress?(): void }): ReactNode {
+  const { t } = useLingui()
+  return <IconButton icon={ArrowLeftIcon} label={t`Back`} onPress={onPress} />
+}
+
+/** A screen with a back button. Set `isBackHiddenWhenWide` where a tablet's list pane makes the button redundant. */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  accessory,
+  isBackHiddenWhenWide,
+  children,
+  ...pageProps
+}: ScreenProps & { isBackHiddenWhenWide?: boolean }): ReactNode {
+  const isWide = useIsWide()
+  const hasBackButton = !(isWide && isBackHiddenWhenWide)
+  // On a phone the title scrolls away with the content, which leaves room for the keyboard.
+  const isTitleFixed = pageProps.isScrollable === false || !hasBackButton
+  const pageTitle = <PageTitle title={title} subtitle={subtitle} actions={hasBackButton ? undefined : actions} />
+
+  const header = (
+    <YStack px={PAGE_MARGIN} pt={isWide ? '5' : '3'} pb="3" gap="3">
+      {hasBackButton && (
+        <XStack justify="space-between">
+          <BackButton />
+          <XStack gap="3">{actions}</XStack>
+        </XStack>
+      )}
+      {isTitleFixed && pageTitle}
+      {accessory}
+    </YStack>
+  )
+
+  return (
+    <Page header={header} {...pageProps}>
+      {!isTitleFixed && pageTitle}
+      {children}
+    </Page>
+  )
+}
+
+/** The root screen of a tab. On a tablet it fills the list pane. */
+export function TabScreen({ title, subtitle, actions, accessory, ...pageProps }: ScreenProps): ReactNode {
+  const header = (
+    <YStack px={PAGE_MARGIN} pt="5" pb="3" gap="3">
+      <PageTitle title={title} subtitle={subtitle} actions={actions} />
+      {accessory}
+    </YStack>
+  )
+  return <Page header={header} {...pageProps} />
+}

@@ -1,0 +1,35 @@
+import { ITEM_COLLECTIONS, type ItemReference } from '@keystow/core'
+import { router } from 'expo-router'
+import { createContext, use } from 'react'
+
+/** `subpath` starts with `/` or `?`. */
+export function getVaultHref(vaultName: string, subpath = ''): string {
+  return `/vaults/${encodeURIComponent(vaultName)}${subpath}`
+}
+
+export function getItemHref({ vaultName, kind, name }: ItemReference, subpath = ''): string {
+  return getVaultHref(vaultName, `/${ITEM_COLLECTIONS[kind]}/${encodeURIComponent(name)}${subpath}`)
+}
+
+/** For a screen that all kinds share, such as `attributes` or `backup`. */
+export function getItemActionHref({ vaultName, kind, name }: ItemReference, action: string): string {
+  return getVaultHref(vaultName, `/${action}?${new URLSearchParams({ kind, name })}`)
+}
+
+/** A screen opened by a deep link may have nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back()
+  else router.replace('/')
+}
+
+export const IsListPaneContext = createContext(false)
+
+/** Returns a function that opens a screen. From a tablet's list pane, the screen replaces what the detail pane shows. */
+export function useOpenScreen(): (href: string) => void {
+  const isListPane = use(IsListPaneContext)
+  return (href) => {
+    if (isListPane && router.canDismiss()) router.dismissAll()
+    // Unlike `push`, `navigate` does not open the same screen twice on a double tap.
+    router.navigate(href)
+  }
+}

@@ -1,0 +1,66 @@
+import { Page, StateView, type StateViewProps, useIsWide, XStack, YStack } from '@keystow/ui'
+import { useSegments } from 'expo-router'
+import { type ComponentType, type ReactNode, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IsListPaneContext } from '../navigation/navigation'
+import { TabRail } from './TabBar'
+import { TABS, type TabName } from './tabs'
+
+const MIN_LIST_PANE_WIDTH = 300
+const MAX_LIST_PANE_WIDTH = 380
+
+/** The tab that was shown last. It stays active while a detail screen covers it. */
+function useActiveTab(): TabName {
+  const [, group, routeName = 'index']: readonly string[] = useSegments()
+  const visibleTab = group === '(tabs)' ? TABS.find(({ name }) => name === routeName)?.name : undefined
+  const [lastTab, setLastTab] = useState<TabName>(visibleTab ?? 'index')
+  if (visibleTab && visibleTab !== lastTab) setLastTab(visibleTab)
+  return visibleTab ?? lastTab
+}
+
+interface SplitViewProps {
+  /** A tab without a list pane takes the whole width. */
+  listPanes: Partial<Record<TabName, ComponentType>>
+  /** The navigator. It keeps its position in the tree at every width, so rotation remounts no screen. */
+  children: ReactNode
+}
+
+export function SplitView({ listPanes, children }: SplitViewProps): ReactNode {
+  const isWide = useIsWide()
+  const insets = useSafeAreaInsets()
+  const activeTab = useActiveTab()
+  const listPaneWidth = Math.min(Math.max(useWindowDimensions().width / 3, MIN_LIST_PANE_WIDTH), MAX_LIST_PANE_WIDTH)
+  const ListPane = listPanes[activeTab]
+
+  return (
+    <XStack flex={1} items="stretch">
+      {isWide && <TabRail activeTab={activeTab} />}
+      {isWide && ListPane && (
+        <YStack w={listPaneWidth} borderRightWidth={1} borderColor="line">
+          <SafeAreaInsetsContext value={{ ...insets, left: 0, right: 0 }}>
+            <IsListPaneContext value>
+              <ListPane />
+            </IsListPaneContext>
+          </SafeAreaInsetsContext>
+        </YStack>
+      )}
+      <YStack flex={1}>
+        <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      </YStack>
+    </XStack>
+  )
+}
+
+/**
+ * The route of a tab that has a list pane. A phone shows `children`.
+ * On a tablet `SplitView` shows the list, and the route shows `prompt` until something is selected.
+ */
+export function SplitTabRoute({ children, ...prompt }: StateViewProps): ReactNode {
+  if (!useIsWide()) return children
+  return (
+    <Page>
+      <StateView {...prompt} />
+    </Page>
+  )
+}

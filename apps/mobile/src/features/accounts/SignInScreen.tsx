@@ -1,0 +1,105 @@
+import { CLOUD_ENVIRONMENTS, CLOUDS, type CloudEnvironment, isGuid, isValidTenant } from '@keystow/core'
+import { Button, MessageBox, RadioRows, RowGroup, Section, SwitchRow, TextField } from '@keystow/ui'
+import { t } from '@lingui/core/macro'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { describeError } from '../../components/errors/describeError'
+import { getEnvironmentLabel } from '../../components/format/labels'
+import { bindTextField, type FormErrors } from '../../components/forms/formHelpers'
+import { useForm } from '../../components/forms/useForm'
+import { useAction } from '../../components/hooks/useAction'
+import { Screen } from '../../components/navigation/Screen'
+import { useServices } from '../../services/Services'
+import { getAccountManager } from '../../stores/accountManager'
+import { RegistrationSteps } from './components/RegistrationSteps'
+
+interface SignInValues {
+  environment: CloudEnvironment
+  hasOwnRegistration: boolean
+  clientId: string
+  tenant: string
+}
+
+const INITIAL_VALUES: SignInValues = { environment: 'commercial', hasOwnRegistration: false, clientId: '', tenant: '' }
+
+export function SignInScreen(): ReactNode {
+  const services = useServices()
+  const { builtInClientIds } = services
+
+  const needsClientId = ({ environment, hasOwnRegistration }: SignInValues): boolean =>
+    hasOwnRegistration || !builtInClientIds[environment]
+  const getClientId = (values: SignInValues): string =>
+    needsClientId(values) ? values.clientId.trim() : (builtInClientIds[values.environment] ?? '')
+
+  function validate(values: SignInValues): FormErrors<SignInValues> {
+    const tenant = values.tenant.trim()
+    return {
+      clientId: isGuid(getClientId(values))
+        ? undefined
+        : t`Enter the Application (client) ID: 32 hexadecimal digits in groups of 8-4-4-4-12.`,
+      tenant:
+        tenant === '' || isValidTenant(tenant) ? undefined : t`Enter a tenant ID or a domain such as example.com.`,
+    }
+  }
+
+  const signIn = useAction(async (values: SignInValues) => {
+    const tenant = values.tenant.trim() || undefined
+    await getAccountManager(services).addAccount({
+      environment: values.environment,
+      clientId: getClientId(values),
+      tenant,
+    })
+    router.dismissTo('/')
+  })
+  const form = useForm({ initialValues: INITIAL_VALUES, validate, onSubmit: signIn.run })
+  const { environment, hasOwnRegistration } = form.values
+
+  return (
+    <Screen
+      title={t`Sign in`}
+      subtitle={t`With your work or school account. Keystow talks only to Azure.`}
+      accessory={signIn.error && <MessageBox isAlert tone="danger" {...describeError(signIn.error)} />}
+      footer={<Button label={t`Continue`} isLoading={signIn.isPending} onPress={form.submitForm} />}
+    >
+      <Section title={t`Cloud`}>
+        <RadioRows
+          label={t`Cloud`}
+          options={CLOUD_ENVIRONMENTS.map((value) => ({
+            value,
+            label: getEnvironmentLabel(value),
+            description: CLOUDS[value].vaultHostSuffix,
+          }))}
+          value={environment}
+          onChange={(value) => form.setFieldValue('environment', value)}
+        />
+      </Section>
+      <TextField
+        label={t`Tenant (optional)`}
+        placeholder="example.com"
+        hint={t`Leave it empty to use your home tenant.`}
+        keyboardType="url"
+        {...bindTextField(form, 'tenant')}
+      />
+      {builtInClientIds[environment] && (
+        <RowGroup>
+          <SwitchRow
+            label={t`Use my own app registration`}
+            value={hasOwnRegistration}
+            onChange={(value) => form.setFieldValue('hasOwnRegistration', value)}
+          />
+        </RowGroup>
+      )}
+      {needsClientId(form.values) && (
+        <>
+          <TextField
+            label={t`Client ID`}
+            isMonospace
+            placeholder="00000000-0000-0000-0000-000000000000"
+            {...bindTextField(form, 'clientId')}
+          />
+          <RegistrationSteps />
+        </>
+      )}
+    </Screen>
+  )
+}

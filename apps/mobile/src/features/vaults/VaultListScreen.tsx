@@ -1,0 +1,115 @@
+import { hasVaultResource, type KnownVault, type Subscription } from '@keystow/core'
+import { GroupedList, type ListGroup, PAGE_MARGIN, SearchField, StateView, useIsWide, YStack } from '@keystow/ui'
+import { t } from '@lingui/core/macro'
+import { useGlobalSearchParams } from 'expo-router'
+import PlusIcon from 'lucide-react-native/icons/plus'
+import SearchXIcon from 'lucide-react-native/icons/search-x'
+import VaultIcon from 'lucide-react-native/icons/vault'
+import { type ReactNode, useState } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ErrorState, LoadingState } from '../../components/errors/ErrorViews'
+import { joinDetails } from '../../components/format/labels'
+import { WriteButton } from '../../components/navigation/FormScreen'
+import { useOpenScreen } from '../../components/navigation/navigation'
+import { VaultRow } from '../../components/vaults/VaultRow'
+import { useInventory } from '../../stores/useInventory'
+import { useScope } from '../../stores/useScope'
+import { DiscoveryNotices } from './components/DiscoveryNotices'
+import { VaultListHero, VaultListPaneHeader } from './components/VaultListHeader'
+
+function groupBySubscription(
+  vaults: readonly KnownVault[],
+  subscriptions: readonly Subscription[]
+): ListGroup<KnownVault>[] {
+  const rowsBySubscription = new Map<string, KnownVault[]>(subscriptions.map(({ id }) => [id, []]))
+  const otherRows: KnownVault[] = []
+  for (const vault of [...vaults].sort((first, second) => (first.name < second.name ? -1 : 1))) {
+    const rows = (hasVaultResource(vault) && rowsBySubscription.get(vault.subscriptionId)) || otherRows
+    rows.push(vault)
+  }
+  const toGroup = (key: string, name: string, rows: KnownVault[]): ListGroup<KnownVault> => ({
+    key,
+    title: joinDetails(name, String(rows.length)),
+    rows,
+  })
+  return [
+    ...subscriptions.map(({ id, name }) => toGroup(id, name, rowsBySubscription.get(id) ?? [])),
+    toGroup('other', t`Other vaults`, otherRows),
+  ]
+}
+
+function EmptyVaultList({ query }: { query: string }): ReactNode {
+  const { inventory } = useScope()
+  const openScreen = useOpenScreen()
+  const { isSyncing, syncedAt, error } = useInventory((state) => state.discovery)
+
+  if (query !== '')
+    return (
+      <StateView
+        icon={SearchXIcon}
+        title={t`No vault matches`}
+        message={t`Check the spelling, or use Search to look inside your vaults.`}
+      />
+    )
+  if (error && !isSyncing) return <ErrorState error={error} onRetry={inventory.syncAll} />
+  if (syncedAt === null) return <LoadingState />
+  return (
+    <StateView
+      icon={VaultIcon}
+      title={t`No vaults`}
+      message={t`Create one to keep your secrets, keys and certificates in.`}
+    >
+      <WriteButton icon={PlusIcon} label={t`New vault`} onPress={() => openScreen('/new-vault')} />
+    </StateView>
+  )
+}
+
+/** `accountButton` is shown on the phone's hero. */
+export function VaultListScreen({ accountButton }: { accountButton?: ReactNode }): ReactNode {
+  const { inventory } = useScope()
+  const isWide = useIsWide()
+  const openVaultName = useGlobalSearchParams<{ vault?: string }>().vault
+  const vaults = useInventory((state) => state.vaults)
+  const subscriptions = useInventory((state) => state.subscriptions)
+  const [queryText, setQueryText] = useState('')
+  const query = queryText.trim().toLowerCase()
+  const matchingVaults = [...vaults.values()].filter(({ name }) => name.includes(query))
+
+  const header = (
+    <YStack gap="3" pb="3">
+      {isWide ? <VaultListPaneHeader /> : <VaultListHero accountButton={accountButton} />}
+      <YStack gap="3" px={PAGE_MARGIN}>
+        {vaults.size > 0 && <SearchField label={t`Search vaults`} value={queryText} onChangeText={setQueryText} />}
+        <DiscoveryNotices />
+      </YStack>
+    </YStack>
+  )
+
+  return (
+    <YStack flex={1} backgroundColor="background">
+      <GroupedList
+        header={header}
+        groups={groupBySubscription(matchingVaults, subscriptions)}
+        getRowKey={(vault) => vault.name}
+        renderRow={(vault) => <VaultRow vault={vault} isSelected={isWide && vault.name === openVaultName} />}
+        emptyState={<EmptyVaultList query={query} />}
+        onRefresh={inventory.syncAll}
+      />
+      <StatusBarBackdrop />
+    </YStack>
+  )
+}
+
+/** The hero scrolls under the status bar, and the rows must not. */
+function StatusBarBackdrop(): ReactNode {
+  return (
+    <YStack
+      position="absolute"
+      t={0}
+      l={0}
+      r={0}
+      h={useSafeAreaInsets().top}
+      backgroundColor={useIsWide() ? 'background' : 'heroTop'}
+    />
+  )
+}

@@ -1,0 +1,115 @@
+import { summarizeExpiry } from '@keystow/core'
+import { countReadVaults, getVaultItems } from '@keystow/core/inventory'
+import {
+  ActionCard,
+  ButtonRow,
+  HeroBackground,
+  IconButton,
+  MenuButton,
+  PAGE_MARGIN,
+  PageTitle,
+  XStack,
+  YStack,
+} from '@keystow/ui'
+import { plural, t } from '@lingui/core/macro'
+import { router } from 'expo-router'
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock'
+import PlusIcon from 'lucide-react-native/icons/plus'
+import RefreshIcon from 'lucide-react-native/icons/refresh-cw'
+import TrashIcon from 'lucide-react-native/icons/trash-2'
+import type { ReactNode } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { formatAge } from '../../../components/format/dates'
+import { joinDetails } from '../../../components/format/labels'
+import { useNow } from '../../../components/hooks/useNow'
+import { useOpenScreen } from '../../../components/navigation/navigation'
+import { useSettings } from '../../../stores/settings'
+import { useInventory, useOrganizationName } from '../../../stores/useInventory'
+import { useIsOffline, useScope } from '../../../stores/useScope'
+
+function useCoverageText(): string | null {
+  const readCount = useInventory(countReadVaults)
+  const vaultCount = useInventory((state) => state.vaults.size)
+  if (vaultCount === 0) return null
+  return plural(vaultCount, { one: `${readCount} of # vault read`, other: `${readCount} of # vaults read` })
+}
+
+function VaultListMenu({ variant }: { variant?: 'onHero' }): ReactNode {
+  const { inventory } = useScope()
+  const openScreen = useOpenScreen()
+  const isOffline = useIsOffline()
+  const actions = [
+    { label: t`Refresh`, icon: RefreshIcon, isDisabled: isOffline, onPress: inventory.syncAll },
+    { label: t`Deleted vaults`, icon: TrashIcon, onPress: () => openScreen('/deleted-vaults') },
+  ]
+  return <MenuButton title={t`Vaults`} variant={variant} actions={actions} />
+}
+
+function ExpiringCard(): ReactNode {
+  const now = useNow()
+  const { thresholds } = useSettings()
+  const expiringCount = useInventory(
+    (state) => summarizeExpiry([...state.lists.values()].flatMap(getVaultItems), now, thresholds).itemCount
+  )
+  const title = expiringCount > 0 ? t`${expiringCount} expiring\nsoon` : t`Check\nexpiry`
+  return (
+    <ActionCard variant="primary" icon={CalendarClockIcon} title={title} onPress={() => router.navigate('/expiry')} />
+  )
+}
+
+export function VaultListHero({ accountButton }: { accountButton: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets()
+  const openScreen = useOpenScreen()
+  const isOffline = useIsOffline()
+  const now = useNow()
+  const coverageText = useCoverageText()
+  const syncedAt = useInventory((state) => state.discovery.syncedAt)
+  const age = syncedAt !== null && formatAge(syncedAt, now)
+
+  return (
+    <YStack gap="3" px={PAGE_MARGIN} pt={insets.top + 12} pb="9">
+      <HeroBackground />
+      <XStack justify="space-between" gap="3">
+        {accountButton}
+        <VaultListMenu variant="onHero" />
+      </XStack>
+      <PageTitle title={t`Vaults`} subtitle={joinDetails(coverageText, age && t`updated ${age}`)} />
+      <ButtonRow>
+        <ExpiringCard />
+        <ActionCard
+          variant="secondary"
+          icon={PlusIcon}
+          title={t`New\nvault`}
+          isDisabled={isOffline}
+          onPress={() => openScreen('/new-vault')}
+        />
+      </ButtonRow>
+    </YStack>
+  )
+}
+
+export function VaultListPaneHeader(): ReactNode {
+  const insets = useSafeAreaInsets()
+  const openScreen = useOpenScreen()
+  const isOffline = useIsOffline()
+  return (
+    <YStack px={PAGE_MARGIN} pt={insets.top + PAGE_MARGIN}>
+      <PageTitle
+        title={t`Vaults`}
+        subtitle={joinDetails(useOrganizationName(), useCoverageText())}
+        actions={
+          <>
+            <VaultListMenu />
+            <IconButton
+              variant="primary"
+              icon={PlusIcon}
+              label={t`New vault`}
+              isDisabled={isOffline}
+              onPress={() => openScreen('/new-vault')}
+            />
+          </>
+        }
+      />
+    </YStack>
+  )
+}

@@ -1,0 +1,3 @@
+export interface OnDeviceModel {
+  isAvailable(): Promise<boolean>
+}

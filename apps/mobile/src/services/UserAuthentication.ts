@@ -1,0 +1,7 @@
+/** `unavailable`: the device has neither biometrics nor a passcode. */
+export type AuthenticationResult = 'passed' | 'cancelled' | 'unavailable'
+
+export interface UserAuthentication {
+  /** Prompts for biometrics, with the device passcode as the fallback. */
+  authenticate(reason: string): Promise<AuthenticationResult>
+}
