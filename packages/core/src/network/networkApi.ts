@@ -1,7 +1,8 @@
 import type { AzureClient } from '../http/azureClient'
+import { createVirtualNetworksApi, type VirtualNetworksApi } from './virtualNetworksApi'
 
-export type NetworkApi = object
+export type NetworkApi = VirtualNetworksApi
 
-export function createNetworkApi(_client: AzureClient): NetworkApi {
-  return {}
+export function createNetworkApi(client: AzureClient): NetworkApi {
+  return createVirtualNetworksApi(client)
 }

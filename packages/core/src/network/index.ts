@@ -1,0 +1,1 @@
+export type { Subnet, VirtualNetwork } from './virtualNetworksApi'
