@@ -16,6 +16,8 @@ import {
 /** The metadata of one account's vaults and items. Sync methods never reject: a failure becomes state. */
 export interface Inventory {
   store: StoreApi<InventoryState>
+  /** Resolves once the whole cache is in `store`. */
+  ready: Promise<void>
   /** Discovers the vaults and reads each of them. */
   syncAll(): Promise<void>
   syncVault(vaultName: string): Promise<void>
@@ -82,6 +84,7 @@ export function createInventory({ api, homeTenantId, clock }: InventoryOptions):
 
   return {
     store,
+    ready: Promise.resolve(),
     syncVault,
     async syncAll() {
       store.setState(({ discovery }) => ({ discovery: { ...discovery, isSyncing: true } }))
