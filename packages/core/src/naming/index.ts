@@ -1,0 +1,3 @@
+export * from './nameParts'
+export * from './nameRules'
+export * from './suggestNames'
