@@ -1,0 +1,6 @@
+export * from './certificateFiles'
+export type { CertificateChain } from './formats/chain'
+export type { FileProblem, FileResult } from './formats/fileProblem'
+export { getModulusBitCount, type PublicKey } from './formats/publicKey'
+export { getThumbprint, type X509Certificate } from './formats/x509'
+export * from './subject'
