@@ -10,6 +10,8 @@ import { isVaultError, VaultError } from './VaultError'
 
 export interface AzureRequest extends HttpRequest {
   tenantId: string
+  /** Marks a POST that changes nothing, so that its failure has no unknown outcome. */
+  isReadOnly?: boolean
 }
 
 export interface RequestOptions {
@@ -49,7 +51,11 @@ function resolveTarget(cloud: Cloud, urlText: string): { url: URL; audience: Aud
 
 /** Flags the failures after which Azure may still have applied a write. */
 function markUnknownOutcome(error: unknown, request: AzureRequest): unknown {
-  if (request.method === 'GET' || !isVaultError(error, 'timeout', 'unreachable', 'server', 'invalidResponse')) {
+  if (
+    request.method === 'GET' ||
+    request.isReadOnly ||
+    !isVaultError(error, 'timeout', 'unreachable', 'server', 'invalidResponse')
+  ) {
     return error
   }
   return new VaultError(error.kind, { ...error.details, isOutcomeUnknown: true })
