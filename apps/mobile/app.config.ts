@@ -24,10 +24,23 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: variant.identifier,
     supportsTablet: true,
+    infoPlist: {
+      // Cleartext is allowed only for the assistant's model server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'Keystow connects to the model server that you enter for the assistant.',
+    },
   },
   android: {
     package: variant.identifier,
     allowBackup: false,
+    // Expo's template and libraries add these. The system picker and the share sheet need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -36,6 +49,25 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    'expo-background-task',
+    [
+      'expo-notifications',
+      { enableRemoteNotifications: false, icon: './assets/notification-icon.png', color: '#1558D6' },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Android can allow cleartext only for the whole app. The assistant's client limits it to private addresses,
+          // and the Azure client sends only HTTPS.
+          usesCleartextTraffic: true,
+          // R8 can remove classes that native modules reach only through JNI, and no release build has been tried with it.
+          enableMinifyInReleaseBuilds: false,
+          enableShrinkResourcesInReleaseBuilds: false,
+        },
+      },
+    ],
+    ['./plugins/withAsyncStorageSize', { megabytes: 200 }],
     [
       'expo-splash-screen',
       {
