@@ -11,6 +11,8 @@ export interface ScreenProps extends Omit<PageProps, 'header'> {
   actions?: ReactNode
   /** Fixed below the title, such as tabs or the failure of a save. */
   accessory?: ReactNode
+  /** For a step within a route. Defaults to leaving the route. */
+  onBack?(): void
 }
 
 export function BackButton({ onPress = goBack }: { onPress?(): void }): ReactNode {
@@ -25,6 +27,7 @@ export function Screen({
   actions,
   accessory,
   isBackHiddenWhenWide,
+  onBack,
   children,
   ...pageProps
 }: ScreenProps & { isBackHiddenWhenWide?: boolean }): ReactNode {
@@ -38,7 +41,7 @@ export function Screen({
     <YStack px={PAGE_MARGIN} pt={isWide ? '5' : '3'} pb="3" gap="3">
       {hasBackButton && (
         <XStack justify="space-between">
-          <BackButton />
+          <BackButton onPress={onBack} />
           <XStack gap="3">{actions}</XStack>
         </XStack>
       )}

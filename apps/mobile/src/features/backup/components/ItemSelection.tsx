@@ -1,0 +1,64 @@
+import { getItemKey, ITEM_KINDS, type VaultItem } from '@keystow/core'
+import { getVaultLists } from '@keystow/core/inventory'
+import { Button, ChoiceRow, GroupedList, SearchField, StateView } from '@keystow/ui'
+import { useLingui } from '@lingui/react/macro'
+import SearchXIcon from 'lucide-react-native/icons/search-x'
+import { type ReactNode, useState } from 'react'
+import { getKindPluralLabel } from '../../../components/format/labels'
+import { ITEM_APPEARANCE } from '../../../components/items/itemAppearance'
+import { Screen } from '../../../components/navigation/Screen'
+import { useInventory } from '../../../stores/useInventory'
+
+interface ItemSelectionProps {
+  vaultName: string
+  value: readonly VaultItem[]
+  onChange(items: VaultItem[]): void
+  onDone(): void
+}
+
+export function ItemSelection({ vaultName, value, onChange, onDone }: ItemSelectionProps): ReactNode {
+  const { t } = useLingui()
+  const lists = useInventory((state) => getVaultLists(state, vaultName))
+  const [queryText, setQueryText] = useState('')
+  const query = queryText.trim().toLowerCase()
+  const selectedKeys = new Set(value.map(getItemKey))
+  const selectedCount = value.length
+  const groups = ITEM_KINDS.map((kind) => ({
+    key: kind,
+    title: getKindPluralLabel(kind),
+    rows: lists[kind].items.filter(({ name }) => name.toLowerCase().includes(query)),
+  }))
+
+  function renderRow(item: VaultItem): ReactNode {
+    const isChecked = selectedKeys.has(getItemKey(item))
+    const toggleItem = (): void =>
+      onChange(isChecked ? value.filter((other) => getItemKey(other) !== getItemKey(item)) : [...value, item])
+    return (
+      <ChoiceRow
+        role="checkbox"
+        {...ITEM_APPEARANCE[item.kind]}
+        title={item.name}
+        isChecked={isChecked}
+        onPress={toggleItem}
+      />
+    )
+  }
+
+  return (
+    <Screen
+      title={t`Choose items`}
+      subtitle={t`${selectedCount} selected in ${vaultName}`}
+      isScrollable={false}
+      onBack={onDone}
+      accessory={<SearchField label={t`Filter items`} value={queryText} onChangeText={setQueryText} />}
+      footer={<Button label={t`Done`} onPress={onDone} />}
+    >
+      <GroupedList
+        groups={groups}
+        getRowKey={(item) => item.name}
+        renderRow={renderRow}
+        emptyState={<StateView icon={SearchXIcon} title={t`Nothing matches`} />}
+      />
+    </Screen>
+  )
+}
