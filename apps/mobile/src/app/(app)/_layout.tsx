@@ -4,13 +4,14 @@ import { RouteErrorBoundary } from '../../components/errors/RouteErrorBoundary'
 import { ScopeProvider } from '../../components/shell/ScopeProvider'
 import { SplitView } from '../../components/shell/SplitView'
 import { StatusBanners } from '../../components/shell/StatusBanners'
+import { SearchScreen } from '../../features/search/SearchScreen'
 import { SettingsScreen } from '../../features/settings/SettingsScreen'
 import { VaultListScreen } from '../../features/vaults/VaultListScreen'
 
 // A deep link opens on top of the tabs, so that Back leads somewhere.
 export const unstable_settings = { anchor: '(tabs)' }
 
-const LIST_PANES = { index: VaultListScreen, settings: SettingsScreen }
+const LIST_PANES = { index: VaultListScreen, search: SearchScreen, settings: SettingsScreen }
 
 export default function AccountLayout(): ReactNode {
   return (

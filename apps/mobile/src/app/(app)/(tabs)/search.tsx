@@ -1,6 +1,14 @@
+import { useLingui } from '@lingui/react/macro'
+import SearchIcon from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
+import { SplitTabRoute } from '../../../components/shell/SplitView'
 import { SearchScreen } from '../../../features/search/SearchScreen'
 
 export default function SearchRoute(): ReactNode {
-  return <SearchScreen />
+  const { t } = useLingui()
+  return (
+    <SplitTabRoute icon={SearchIcon} title={t`Select a result`} message={t`The vault or item opens here.`}>
+      <SearchScreen />
+    </SplitTabRoute>
+  )
 }

@@ -1,0 +1,7 @@
+export * from './addVaultByName'
+export * from './groupItems'
+export * from './parseVaultUri'
+export * from './query'
+export * from './searchInventory'
+export * from './statusFilter'
+export * from './suggestTerms'
