@@ -1,7 +1,9 @@
 import { createMemoryStorage, type FetchFunction, systemClock } from '@keystow/core'
+import { createTimedClipboard } from '@keystow/core/clipboard'
 import { createDemoCloud } from '@keystow/fake-cloud'
 import type { Services } from '@keystow/mobile/src/services/Services'
 import { base64 } from '@scure/base'
+import { AppState, Platform } from 'react-native'
 import { FakeDateTimePicker } from './FakeDateTimePicker'
 import { createFakeClipboard, type FakeClipboard } from './fakeClipboard'
 import { createFakeConnectivity, type FakeConnectivity } from './fakeConnectivity'
@@ -28,7 +30,10 @@ export interface FakeDevice {
 
 export function createFakeDevice(overrides: Pick<Services, 'fetch' | 'authorization'> & Partial<Services>): FakeDevice {
   const fakes = {
-    clipboard: createFakeClipboard(),
+    clipboard: createFakeClipboard(
+      Platform.OS === 'android' ? 'android' : 'ios',
+      () => AppState.currentState === 'active'
+    ),
     connectivity: createFakeConnectivity(),
     files: createFakeFiles(),
     notifications: createFakeNotifications(),
@@ -37,6 +42,7 @@ export function createFakeDevice(overrides: Pick<Services, 'fetch' | 'authorizat
     userAuthentication: createFakeUserAuthentication(),
   }
   const webCrypto = overrides.crypto ?? crypto
+  const clock = overrides.clock ?? systemClock
   const fetch: FetchFunction = (url, init) =>
     fakes.connectivity.isOffline()
       ? Promise.reject(new TypeError('Network request failed'))
@@ -49,7 +55,8 @@ export function createFakeDevice(overrides: Pick<Services, 'fetch' | 'authorizat
     secureStorage: createMemoryStorage(),
     crypto: webCrypto,
     base64: { encode: base64.encode, decode: (text) => base64.decode(text) as Uint8Array<ArrayBuffer> },
-    clock: systemClock,
+    clock,
+    clipboard: createTimedClipboard(fakes.clipboard, clock, webCrypto),
     DateTimePicker: FakeDateTimePicker,
     loadDemoCloud: async () => createDemoCloud(webCrypto),
     ...overrides,

@@ -1,10 +1,11 @@
-import { systemClock } from '@keystow/core'
+import { createTimedClipboard } from '@keystow/core/clipboard'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fetch } from 'expo/fetch'
 import Constants from 'expo-constants'
 import type { Services } from '../services/Services'
 import { createDeviceAuthorization } from './authorization'
-import { createDeviceClipboard } from './clipboard'
+import { deviceClipboard } from './clipboard'
+import { deviceClock } from './clock'
 import { createDeviceConnectivity } from './connectivity'
 import { deviceBase64, deviceCrypto } from './crypto'
 import { DeviceDateTimePicker } from './DeviceDateTimePicker'
@@ -24,13 +25,13 @@ export function createDeviceServices(): Omit<Services, 'loadDemoCloud'> {
     userAuthentication: deviceUserAuthentication,
     secureStorage: keychainStorage,
     storage: AsyncStorage,
-    clipboard: createDeviceClipboard(),
+    clipboard: createTimedClipboard(deviceClipboard, deviceClock, deviceCrypto),
     crypto: deviceCrypto,
     base64: deviceBase64,
     files: createDeviceFiles(),
     notifications: createDeviceNotifications(),
     connectivity: createDeviceConnectivity(),
-    clock: systemClock,
+    clock: deviceClock,
     screenProtection: createDeviceScreenProtection(),
     onDeviceModel: createOnDeviceModel(),
     DateTimePicker: DeviceDateTimePicker,

@@ -8,8 +8,8 @@ import type {
   KeyValueStorage,
   WebCrypto,
 } from '@keystow/core'
+import type { TimedClipboard } from '@keystow/core/clipboard'
 import { type ComponentType, createContext, use } from 'react'
-import type { Clipboard } from './Clipboard'
 import type { Connectivity } from './Connectivity'
 import type { DateTimePickerProps } from './DateTimePicker'
 import type { Files } from './Files'
@@ -34,7 +34,7 @@ export interface Services {
   /** The keychain. */
   secureStorage: KeyValueStorage
   storage: KeyValueStorage
-  clipboard: Clipboard
+  clipboard: TimedClipboard
   crypto: WebCrypto
   base64: Base64Codec
   files: Files

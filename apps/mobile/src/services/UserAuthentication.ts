@@ -2,6 +2,8 @@
 export type AuthenticationResult = 'passed' | 'cancelled' | 'unavailable'
 
 export interface UserAuthentication {
+  /** False when the device has neither biometrics nor a passcode. */
+  isAvailable(): Promise<boolean>
   /** Prompts for biometrics, with the device passcode as the fallback. */
   authenticate(reason: string): Promise<AuthenticationResult>
 }

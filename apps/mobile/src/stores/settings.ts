@@ -8,6 +8,8 @@ const settingsSchema = z.object({
   thresholds: z.array(z.int().positive()).default([30, 7, 1]),
   clipboardSeconds: z.int().positive().default(60),
   biometricTimeoutSec: z.int().min(0).max(300).default(0),
+  /** Seconds in the background after which the app locks, or null for no lock. */
+  appLockSeconds: z.int().positive().nullable().default(300),
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
 })
 

@@ -1,18 +1,23 @@
 import { useConfirm } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
+import { useServices } from '../../services/Services'
+import { getAppLock } from '../../stores/appLock'
 import { useSettings } from '../../stores/settings'
 import { useScope } from '../../stores/useScope'
 import { getAuthenticationGuard } from './authenticationGuard'
 
-/** Returns the one function that guards every reveal, copy, compare and private export. It resolves to true on a pass. */
-export function useAuthenticate(): (reason: string) => Promise<boolean> {
+type Authenticate = (reason: string) => Promise<boolean>
+
+export function useAuthenticateWithTimeout(timeoutSeconds: number): Authenticate {
   const { t } = useLingui()
   const guard = getAuthenticationGuard(useScope())
-  const { biometricTimeoutSec } = useSettings()
+  const appLock = getAppLock(useServices())
   const confirm = useConfirm()
 
   return async (reason) => {
-    const result = await guard.authenticate(reason, biometricTimeoutSec)
+    // A deep link can open a screen that authenticates while the lock covers it.
+    await appLock.waitUntilUnlocked()
+    const result = await guard.authenticate(reason, timeoutSeconds)
     if (result === 'unavailable') {
       await confirm({
         title: t`Set up a screen lock first`,
@@ -23,4 +28,9 @@ export function useAuthenticate(): (reason: string) => Promise<boolean> {
     }
     return result === 'passed'
   }
+}
+
+/** Returns the one function that guards every reveal, copy, compare and private export. It resolves to true on a pass. */
+export function useAuthenticate(): Authenticate {
+  return useAuthenticateWithTimeout(useSettings().biometricTimeoutSec)
 }

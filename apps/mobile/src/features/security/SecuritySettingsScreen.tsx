@@ -1,0 +1,116 @@
+import { ListRow, MessageBox, RadioChips, RowGroup, Section, Text } from '@keystow/ui'
+import { plural, t } from '@lingui/core/macro'
+import CameraOffIcon from 'lucide-react-native/icons/camera-off'
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off'
+import EyeOffIcon from 'lucide-react-native/icons/eye-off'
+import type { ReactNode } from 'react'
+import { ActionNotice } from '../../components/errors/ErrorViews'
+import { useAction } from '../../components/hooks/useAction'
+import { useRequest } from '../../components/hooks/useRequest'
+import { useUpdateSettings } from '../../components/hooks/useUpdateSettings'
+import { Screen } from '../../components/navigation/Screen'
+import { useServices } from '../../services/Services'
+import { type Settings, useSettings } from '../../stores/settings'
+import { useAuthenticateWithTimeout } from './useAuthenticate'
+
+const BIOMETRIC_TIMEOUT_SECONDS = [0, 30, 60, 120, 300]
+const CLIPBOARD_SECONDS = [15, 30, 60, 120, 300]
+const APP_LOCK_SECONDS = [60, 300, 900, null]
+
+function formatSeconds(seconds: number | null): string {
+  if (!seconds) return t`Off`
+  return seconds < 60 ? t`${seconds} s` : plural(seconds / 60, { one: '# min', other: '# min' })
+}
+
+interface DurationSettingProps<Seconds> {
+  title: string
+  description: string
+  choices: readonly Seconds[]
+  value: Seconds
+  onChange(seconds: Seconds): void
+}
+
+function DurationSetting<Seconds extends number | null>(props: DurationSettingProps<Seconds>): ReactNode {
+  const { title, description, choices, value, onChange } = props
+  const options = choices.map((seconds) => ({ value: seconds, label: formatSeconds(seconds) }))
+  return (
+    <Section title={title}>
+      <Text>{description}</Text>
+      <RadioChips label={title} options={options} value={value} onChange={onChange} />
+    </Section>
+  )
+}
+
+function isLessStrict(next: Settings, current: Settings): boolean {
+  const getLockDelay = ({ appLockSeconds }: Settings): number => appLockSeconds ?? Number.POSITIVE_INFINITY
+  return next.biometricTimeoutSec > current.biometricTimeoutSec || getLockDelay(next) > getLockDelay(current)
+}
+
+export function SecuritySettingsScreen(): ReactNode {
+  const { userAuthentication } = useServices()
+  const settings = useSettings()
+  const updateSettings = useUpdateSettings()
+  // A pass within the timeout must not be enough to extend that timeout.
+  const authenticate = useAuthenticateWithTimeout(0)
+  const availability = useRequest('availability', () => userAuthentication.isAvailable())
+
+  const change = useAction(async (changes: Partial<Settings>) => {
+    const needsAuthentication = isLessStrict({ ...settings, ...changes }, settings)
+    if (!needsAuthentication || (await authenticate(t`Change security settings`))) await updateSettings(changes)
+  })
+
+  return (
+    <Screen title={t`Security`} isBackHiddenWhenWide accessory={change.error && <ActionNotice action={change} />}>
+      {availability.data === false && (
+        <MessageBox
+          tone="warning"
+          title={t`This device has no screen lock`}
+          message={t`Until you add biometrics or a passcode, values can't be shown and the app lock is skipped.`}
+        />
+      )}
+      <DurationSetting
+        title={t`Biometric timeout`}
+        description={t`How long one check lets you reveal and copy. When it's off, Keystow asks every time.`}
+        choices={BIOMETRIC_TIMEOUT_SECONDS}
+        value={settings.biometricTimeoutSec}
+        onChange={(biometricTimeoutSec) => change.run({ biometricTimeoutSec })}
+      />
+      <DurationSetting
+        title={t`Clear the clipboard`}
+        description={t`How long a copied value can be pasted.`}
+        choices={CLIPBOARD_SECONDS}
+        value={settings.clipboardSeconds}
+        onChange={(clipboardSeconds) => change.run({ clipboardSeconds })}
+      />
+      <DurationSetting
+        title={t`App lock`}
+        description={t`How long you can be away before Keystow locks.`}
+        choices={APP_LOCK_SECONDS}
+        value={settings.appLockSeconds}
+        onChange={(appLockSeconds) => change.run({ appLockSeconds })}
+      />
+      <Section title={t`Always on`}>
+        <RowGroup>
+          <ListRow
+            icon={CameraOffIcon}
+            tone="success"
+            title={t`No screenshots`}
+            subtitle={t`While a value is on screen`}
+          />
+          <ListRow
+            icon={EyeOffIcon}
+            tone="success"
+            title={t`Hidden when you leave`}
+            subtitle={t`Also in the app switcher`}
+          />
+          <ListRow
+            icon={CloudOffIcon}
+            tone="success"
+            title={t`Left out of backups`}
+            subtitle={t`Sign-ins and names stay on this device`}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  )
+}

@@ -1,0 +1,2 @@
+export * from './systemClipboard'
+export * from './timedClipboard'
