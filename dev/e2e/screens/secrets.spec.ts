@@ -1,22 +1,36 @@
 import { test } from '../support/test'
 
-test('secret detail', async ({ app }) => {
-  await app.signIn('/vaults/kv-payments-prod')
-  await app.pressRow('orders-db-connection')
+const VAULT_URL = '/vaults/kv-payments-prod'
+const VERSION_ROW_PATTERN = /^\d+ \w+ \d{4}, /
+
+async function openVersion(page, index) {
+  await page.getByRole('button', { name: VERSION_ROW_PATTERN }).nth(index).click()
+}
+
+test('secret detail and editor', async ({ app }) => {
+  await app.signIn(`${VAULT_URL}/secrets/orders-db-connection`)
+  await app.getText(/3 versions/).waitFor()
   await app.capture('secret')
   await app.press('Reveal')
+  await app.press('Copy')
   await app.capture('secret-revealed')
+  await app.press('Clear now')
+  await app.press('Change date')
+  await app.capture('secret-attributes')
+
+  await app.open(`${VAULT_URL}/secrets/smtp-password/edit`)
+  await app.getField('Value').waitFor()
+  await app.capture('secret-edit-expired')
+  await app.open(`${VAULT_URL}/secrets/legacy-saml-metadata`)
+  await app.getText('Hidden').waitFor()
+  await app.capture('secret-disabled')
   await app.press('Edit')
-  await app.capture('secret-edit')
-  await app.press('Active from: Immediately')
-  await app.typeText('Date and time', '2026-01-01 09:00')
-  await app.press('Done')
-  await app.press(/^Enabled/, 'switch')
-  await app.capture('secret-edit-attributes')
+  await app.getField('Value').waitFor()
+  await app.capture('secret-edit-disabled')
 })
 
 test('new secret', async ({ app }) => {
-  await app.signIn('/vaults/kv-payments-prod/new-secret')
+  await app.signIn(`${VAULT_URL}/new-secret`)
   await app.press('Generate a value')
   await app.press('Generate')
   await app.typeText('Name', 'not valid')
@@ -24,4 +38,72 @@ test('new secret', async ({ app }) => {
   await app.capture('secret-new')
   await app.press('Back')
   await app.capture('secret-discard')
+})
+
+test('versions and comparison', async ({ app, page }) => {
+  await app.signIn(`${VAULT_URL}/secrets/checkout-config/versions`)
+  await app.getText('Current').waitFor()
+  await app.capture('secret-versions')
+  await openVersion(page, 1)
+  await app.press('Reveal')
+  await app.capture('secret-version')
+  await app.press('Compare with another…')
+  await app.capture('secret-versions-choose')
+  await openVersion(page, 0)
+  await app.getText(/lines differ/).waitFor()
+  await app.capture('secret-compare')
+  await app.press(/^Roll back to/)
+  await app.capture('secret-roll-back')
+  await app.press('Cancel')
+  await app.press('Hide values')
+  await app.capture('secret-compare-hidden')
+})
+
+test('comparison of one long line and of a disabled version', async ({ app, page }) => {
+  await app.signIn(`${VAULT_URL}/secrets/orders-db-connection/versions`)
+  await app.press('Compare latest two')
+  await app.getText(/line differs/).waitFor()
+  await app.capture('secret-compare-connection')
+  await app.press('Back')
+  await openVersion(page, 1)
+  await app.press('Disable version')
+  await app.press('Disable')
+  await app.getText('Disabled').waitFor()
+  await app.press('Compare latest two')
+  await app.getText(/is disabled/).waitFor()
+  await app.capture('secret-compare-disabled')
+})
+
+test('a long history while it loads and after a stop', async ({ app }) => {
+  await app.signIn(`${VAULT_URL}/secrets/gateway-api-key`)
+  await app.getText(/Over 25 versions/).waitFor()
+  await app.controlFakes(({ clouds }) =>
+    clouds.commercial.faults.add({ type: 'timeout', matches: ({ url }) => url.search.includes('skiptoken') })
+  )
+  await app.pressRow('Versions')
+  await app.capture('secret-versions-loading')
+  await app.press('Stop')
+  await app.capture('secret-versions-stopped')
+})
+
+test('security settings, appearance, about and the lock', async ({ app, page }) => {
+  await app.signIn('/settings')
+  for (const title of ['Security', 'Appearance', 'About']) {
+    await app.open(`/settings/${title.toLowerCase()}`)
+    await page.getByRole('heading', { name: title, exact: true }).waitFor()
+    await app.capture(`settings-${title.toLowerCase()}`)
+  }
+
+  const setVisibility = (value) =>
+    page.evaluate((visibilityState) => {
+      Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true })
+      document.dispatchEvent(new Event('visibilitychange'))
+    }, value)
+  await app.controlFakes(({ device }) => device.userAuthentication.setResult('cancelled'))
+  await setVisibility('hidden')
+  await app.capture('security-cover')
+  await page.clock.setSystemTime(Date.now() + 600_000)
+  await setVisibility('visible')
+  await app.getText('Keystow is locked').waitFor()
+  await app.capture('security-lock')
 })

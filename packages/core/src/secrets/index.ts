@@ -1,4 +1,6 @@
 export * from './contentTypes'
+export * from './formatValue'
 export * from './generateValue'
+export * from './readSecret'
 export * from './valueSize'
 export * from './writeSecret'

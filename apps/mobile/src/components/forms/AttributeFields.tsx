@@ -2,7 +2,9 @@ import { DAY_MS, fromTagEntries, type ItemAttributes, type TagEntry, toTagEntrie
 import { Chip, RowGroup, SwitchRow, XStack } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
+import { formatExpiry } from '../format/dates'
 import { useNow } from '../hooks/useNow'
+import { useExpirySeverity } from '../items/ItemStatusBadge'
 import { DateField } from './DateField'
 import { type Form, type FormErrors, getFieldError } from './formHelpers'
 import { TagsField, validateTags } from './TagsField'
@@ -44,7 +46,8 @@ export function AttributeFields<Values extends AttributeValues>({
 }: AttributeFieldsProps<Values>): ReactNode {
   const now = useNow()
   const { enabled, notBefore, expires, tags } = form.values
-  const isPast = expires !== null && expires < now
+  const severity = useExpirySeverity(expires)
+  const expiryHint = severity === 'expired' ? t`This date has passed.` : formatExpiry(expires, now)
 
   return (
     <>
@@ -55,7 +58,7 @@ export function AttributeFields<Values extends AttributeValues>({
             emptyLabel={t`Never`}
             value={expires}
             error={getFieldError(form, 'expires')}
-            hint={isPast ? t`This date has passed.` : undefined}
+            hint={severity ? expiryHint : undefined}
             hintColor="warning"
             onChange={(time) => form.setFieldValue('expires', time)}
           >

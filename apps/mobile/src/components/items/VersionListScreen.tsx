@@ -28,7 +28,7 @@ interface VersionListScreenProps extends ItemScreenProps {
   /** Fixed above the list. */
   notice?: ReactNode
   /** While set, a press picks a second version and opens no sheet. */
-  selection?: { firstVersionId: string; onSelect(version: ItemVersion): void }
+  selection?: { firstVersionId: string; onSelect(version: ItemVersion, isCurrent: boolean): void }
 }
 
 function LoadNotice({ history }: { history: ItemVersionsRequest }): ReactNode {
@@ -105,7 +105,9 @@ export function VersionListScreen(props: VersionListScreenProps): ReactNode {
             version={version}
             isCurrent={isCurrent(version)}
             isSelected={version.version === selection?.firstVersionId}
-            onPress={() => (selection ? selection.onSelect(version) : setSheet({ version, isOpen: true }))}
+            onPress={() =>
+              selection ? selection.onSelect(version, isCurrent(version)) : setSheet({ version, isOpen: true })
+            }
           />
         )}
         emptyState={!history.data && <RequestFallback request={history} />}

@@ -13,7 +13,8 @@ import { FormScreen } from '../../components/navigation/FormScreen'
 import { useDiscardGuard } from '../../components/navigation/useDiscardGuard'
 import { useScope } from '../../stores/useScope'
 import { SecretFields } from './components/SecretFields'
-import { type SecretValues, toSecretInput, useConfirmFormat, validateSecret } from './secretForm'
+import { SecretValueField } from './components/SecretValueField'
+import { type SecretValues, toSecretInput, useConfirmWarnings, validateSecret } from './secretForm'
 
 const INITIAL_VALUES: SecretValues = { ...DEFAULT_ATTRIBUTE_VALUES, name: '', value: '', contentType: '' }
 
@@ -22,7 +23,7 @@ export function NewSecretScreen({ vault }: { vault: KnownVault }): ReactNode {
   const { api, inventory } = useScope()
   const showToast = useToast()
   const writeOnce = useWriteOnce()
-  const confirmFormat = useConfirmFormat()
+  const confirmWarnings = useConfirmWarnings()
   const form = useForm({
     initialValues: INITIAL_VALUES,
     validate: validateSecret,
@@ -31,7 +32,7 @@ export function NewSecretScreen({ vault }: { vault: KnownVault }): ReactNode {
   const leaveScreen = useDiscardGuard(form.dirty)
 
   const save = useAction(async (values: SecretValues): Promise<void> => {
-    if (!(await confirmFormat(values))) return
+    if (!(await confirmWarnings(values))) return
     const secret = await writeOnce(values, prepareSecretCreation(api, vault, toSecretInput(values)))
     const { name } = secret
     inventory.upsertItem(secret)
@@ -57,6 +58,7 @@ export function NewSecretScreen({ vault }: { vault: KnownVault }): ReactNode {
         hintColor="warning"
         {...bindTextField(form, 'name')}
       />
+      <SecretValueField form={form} />
       <SecretFields form={form} />
     </FormScreen>
   )

@@ -7,6 +7,7 @@ import { getContentTypeLabel } from '../../components/format/labels'
 import { ExpiryNotice, ItemDetailScreen } from '../../components/items/ItemDetailScreen'
 import { ItemDetailsSection } from '../../components/items/ItemDetailsSection'
 import { useDeleteItem } from '../../components/items/useDeleteItem'
+import { VersionsRow } from '../../components/items/VersionsRow'
 import { WriteButton } from '../../components/navigation/FormScreen'
 import type { ItemScreenProps } from '../../components/navigation/ItemRoute'
 import { getItemHref } from '../../components/navigation/navigation'
@@ -38,6 +39,7 @@ export function SecretDetailScreen({ vault, item }: ItemScreenProps): ReactNode 
       <ItemDetailsSection item={item}>
         {item.contentType && <InfoRow label={t`Content type`}>{getContentTypeLabel(item.contentType)}</InfoRow>}
       </ItemDetailsSection>
+      <VersionsRow vault={vault} item={item} hint={t`compare or roll back`} />
     </ItemDetailScreen>
   )
 }

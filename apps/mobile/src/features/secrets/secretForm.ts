@@ -1,9 +1,10 @@
 import type { SecretInput } from '@keystow/core'
-import { getSecretFormat, getUtf8ByteCount, MAX_SECRET_BYTES, matchesFormat } from '@keystow/core/secrets'
-import { useConfirm } from '@keystow/ui'
+import { getSecretFormat, getUtf8ByteCount, isExpired, MAX_SECRET_BYTES, matchesFormat } from '@keystow/core/secrets'
+import { type ConfirmationOptions, useConfirm } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import { type AttributeValues, fromAttributeValues, validateAttributes } from '../../components/forms/AttributeFields'
 import { type FormErrors, validateItemName } from '../../components/forms/formHelpers'
+import { useNow } from '../../components/hooks/useNow'
 
 export interface SecretValues extends AttributeValues {
   name: string
@@ -42,17 +43,25 @@ export function getFormatWarning({ value, contentType }: SecretValues): string |
   }[format]
 }
 
-/** Returns a function that resolves to false when the user wants to correct the value first. */
-export function useConfirmFormat(): (values: SecretValues) => Promise<boolean> {
+function getWarnings(values: SecretValues, now: number): Pick<ConfirmationOptions, 'title' | 'message'>[] {
+  const valueWarning = values.value === '' ? t`The value is empty` : getFormatWarning(values)
+  return [
+    { title: valueWarning, message: t`Apps that read this secret may not be able to use it.` },
+    {
+      title: isExpired(values, now) && t`The expiry date has passed`,
+      message: t`This version will be expired from the start.`,
+    },
+  ].flatMap(({ title, message }) => (title ? [{ title, message }] : []))
+}
+
+/** Returns a function that resolves to false when the user wants to correct the form first. */
+export function useConfirmWarnings(): (values: SecretValues) => Promise<boolean> {
   const confirm = useConfirm()
+  const now = useNow()
   return async (values) => {
-    const title = getFormatWarning(values)
-    if (!title) return true
-    return confirm({
-      title,
-      message: t`Apps that read this secret may fail to parse it.`,
-      confirmLabel: t`Save anyway`,
-      cancelLabel: t`Keep editing`,
-    })
+    for (const warning of getWarnings(values, now)) {
+      if (!(await confirm({ ...warning, confirmLabel: t`Save anyway`, cancelLabel: t`Keep editing` }))) return false
+    }
+    return true
   }
 }

@@ -1,14 +1,11 @@
 import { CONTENT_TYPES, SECRET_FORMATS } from '@keystow/core/secrets'
-import { type Option, PickerField, TextButton, ValueField, YStack } from '@keystow/ui'
+import { type Option, PickerField } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
-import DicesIcon from 'lucide-react-native/icons/dices'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { getFormatLabel } from '../../../components/format/labels'
 import { AttributeFields } from '../../../components/forms/AttributeFields'
-import { bindTextField, type Form } from '../../../components/forms/formHelpers'
-import { useCaptureProtection } from '../../security'
-import { getFormatWarning, type SecretValues } from '../secretForm'
-import { ValueGenerator } from './ValueGenerator'
+import type { Form } from '../../../components/forms/formHelpers'
+import type { SecretValues } from '../secretForm'
 
 /** A content type that another tool wrote stays selectable. */
 function getContentTypeOptions(initialContentType: string): Option<string>[] {
@@ -20,27 +17,10 @@ function getContentTypeOptions(initialContentType: string): Option<string>[] {
   return isListed ? options : [...options, { value: initialContentType, label: initialContentType }]
 }
 
-/** Every field of the secret editor except the name. */
+/** Every field of the secret editor except the name and the value. */
 export function SecretFields({ form }: { form: Form<SecretValues> }): ReactNode {
-  const [isGeneratorOpen, setIsGeneratorOpen] = useState(false)
-  useCaptureProtection(true)
-
   return (
     <>
-      <YStack>
-        <ValueField
-          label={t`Value`}
-          hint={form.touched.value ? getFormatWarning(form.values) : undefined}
-          hintColor="warning"
-          {...bindTextField(form, 'value')}
-        />
-        <TextButton
-          icon={DicesIcon}
-          label={isGeneratorOpen ? t`Hide generator` : t`Generate a value`}
-          onPress={() => setIsGeneratorOpen(!isGeneratorOpen)}
-        />
-        {isGeneratorOpen && <ValueGenerator onGenerate={(value) => form.setFieldValue('value', value)} />}
-      </YStack>
       <PickerField
         label={t`Content type`}
         options={getContentTypeOptions(form.initialValues.contentType)}

@@ -1,3 +1,4 @@
+import type { ItemVersion, SecretWithValue } from '@keystow/core'
 import { Button, ButtonRow, Icon, Text, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import CopyIcon from 'lucide-react-native/icons/copy'
@@ -12,54 +13,81 @@ import type { ItemScreenProps } from '../../../components/navigation/ItemRoute'
 import { useIsOffline } from '../../../stores/useScope'
 import { useCopySensitive, useRevealedValue } from '../../security'
 import { useReadSecret } from '../useReadSecret'
+import { RevealedValue } from './RevealedValue'
 
 /** A fixed length, so that the mask says nothing about the value. */
 const MASK = '●'.repeat(16)
+/** A longer value goes below the buttons, which it would otherwise push off the screen. */
+const MAX_SHORT_VALUE_LENGTH = 240
 
-export function ValuePanel({ vault, item }: ItemScreenProps): ReactNode {
+function MaskedValue({ isEnabled }: { isEnabled: boolean }): ReactNode {
+  const { t } = useLingui()
+  if (!isEnabled) return <Text color="panelText">{t`Azure won't read a disabled version. Enable it first.`}</Text>
+  return (
+    <Text
+      variant="mono"
+      color="panelText"
+      aria-hidden
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      style={{ letterSpacing: 6 }}
+    >
+      {MASK}
+    </Text>
+  )
+}
+
+/** Reveals and copies `version`, by default the current one. */
+export function ValuePanel({ vault, item, version }: ItemScreenProps & { version?: ItemVersion }): ReactNode {
   const { t } = useLingui()
   const isOffline = useIsOffline()
   const readSecret = useReadSecret({ vault, item })
   const copySensitive = useCopySensitive()
-  const [value, setValue] = useRevealedValue<string>()
-  const isRevealed = value !== null
-  const { name } = item
+  const [revealedSecret, setSecret] = useRevealedValue<SecretWithValue>()
+  const { name, enabled, createdAt } = version ?? item
+  // A refresh can find a newer version while the previous one is on display.
+  const secret = revealedSecret && revealedSecret.metadata.createdAt >= createdAt ? revealedSecret : null
+  const isLong = secret !== null && secret.value.length > MAX_SHORT_VALUE_LENGTH
 
-  const reveal = useAction(async () => setValue((await readSecret(t`Reveal ${name}`))?.value ?? null))
+  const reveal = useAction(async () => setSecret(await readSecret(t`Reveal ${name}`, version?.version)))
   const copy = useAction(async () => {
-    const secret = await readSecret(t`Copy ${name}`)
-    if (secret) await copySensitive(secret.value)
+    const result = await readSecret(t`Copy ${name}`, version?.version)
+    if (result) await copySensitive(result.value)
   })
+
+  const content = secret ? (
+    <RevealedValue value={secret.value} contentType={secret.metadata.contentType} />
+  ) : (
+    <MaskedValue isEnabled={enabled} />
+  )
 
   return (
     <>
       <YStack gap="3" p="4" rounded="card" backgroundColor="panel">
         <XStack gap="2">
           <Text variant="caption" color="panelSecondary" fill>{t`Value`}</Text>
-          <Icon icon={isRevealed ? LockOpenIcon : LockIcon} size={14} color="panelSecondary" />
+          <Icon icon={secret ? LockOpenIcon : LockIcon} size={14} color="panelSecondary" />
           <Text variant="caption" color="panelSecondary">
-            {isRevealed ? t`Visible` : t`Hidden`}
+            {secret ? t`Visible` : t`Hidden`}
           </Text>
         </XStack>
-        <Text
-          variant="mono"
-          color="panelText"
-          aria-hidden={!isRevealed}
-          numberOfLines={isRevealed ? undefined : 1}
-          ellipsizeMode="clip"
-        >
-          {value ?? MASK}
-        </Text>
+        {!isLong && content}
         <ButtonRow>
-          {isRevealed ? (
-            <Button isCompact variant="panelPrimary" icon={EyeOffIcon} label={t`Hide`} onPress={() => setValue(null)} />
+          {secret ? (
+            <Button
+              isCompact
+              variant="panelPrimary"
+              icon={EyeOffIcon}
+              label={t`Hide`}
+              onPress={() => setSecret(null)}
+            />
           ) : (
             <Button
               isCompact
               variant="panelPrimary"
               icon={ScanFaceIcon}
               label={t`Reveal`}
-              isDisabled={isOffline}
+              isDisabled={isOffline || !enabled}
               isLoading={reveal.isPending}
               onPress={reveal.run}
             />
@@ -69,11 +97,12 @@ export function ValuePanel({ vault, item }: ItemScreenProps): ReactNode {
             variant="panelSecondary"
             icon={CopyIcon}
             label={t`Copy`}
-            isDisabled={isOffline}
+            isDisabled={isOffline || !enabled}
             isLoading={copy.isPending}
             onPress={copy.run}
           />
         </ButtonRow>
+        {isLong && content}
       </YStack>
       <ActionNotice action={reveal} />
       <ActionNotice action={copy} />

@@ -1,0 +1,3 @@
+export * from './compareValues'
+export * from './lineSegments'
+export * from './readVersionPair'
