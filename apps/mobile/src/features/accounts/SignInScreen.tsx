@@ -1,8 +1,15 @@
-import { CLOUD_ENVIRONMENTS, CLOUDS, type CloudEnvironment, isGuid, isValidTenant } from '@keystow/core'
+import {
+  CLOUD_ENVIRONMENTS,
+  CLOUDS,
+  type CloudEnvironment,
+  isGuid,
+  isValidTenant,
+  type VaultError,
+} from '@keystow/core'
 import { Button, MessageBox, RadioRows, RowGroup, Section, SwitchRow, TextField } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { describeError } from '../../components/errors/describeError'
 import { getEnvironmentLabel } from '../../components/format/labels'
 import { bindTextField, type FormErrors } from '../../components/forms/formHelpers'
@@ -22,9 +29,23 @@ interface SignInValues {
 
 const INITIAL_VALUES: SignInValues = { environment: 'commercial', hasOwnRegistration: false, clientId: '', tenant: '' }
 
+/** A sign-in that ends without an error and without an account was cancelled. */
+function SignInFailure({ error }: { error: VaultError | null }): ReactNode {
+  if (error) return <MessageBox isAlert tone="danger" {...describeError(error)} />
+  return (
+    <MessageBox
+      isAlert
+      tone="neutral"
+      title={t`Sign-in was cancelled`}
+      message={t`If the page asked for an administrator's approval, request it and then continue.`}
+    />
+  )
+}
+
 export function SignInScreen(): ReactNode {
   const services = useServices()
   const { builtInClientIds } = services
+  const [hasStarted, setHasStarted] = useState(false)
 
   const needsClientId = ({ environment, hasOwnRegistration }: SignInValues): boolean =>
     hasOwnRegistration || !builtInClientIds[environment]
@@ -44,11 +65,13 @@ export function SignInScreen(): ReactNode {
 
   const signIn = useAction(async (values: SignInValues) => {
     const tenant = values.tenant.trim() || undefined
+    setHasStarted(true)
     await getAccountManager(services).addAccount({
       environment: values.environment,
       clientId: getClientId(values),
       tenant,
     })
+    setHasStarted(false)
     router.dismissTo('/')
   })
   const form = useForm({ initialValues: INITIAL_VALUES, validate, onSubmit: signIn.run })
@@ -57,8 +80,8 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen
       title={t`Sign in`}
-      subtitle={t`With your work or school account. Keystow talks only to Azure.`}
-      accessory={signIn.error && <MessageBox isAlert tone="danger" {...describeError(signIn.error)} />}
+      subtitle={t`With your work or school account`}
+      accessory={hasStarted && !signIn.isPending && <SignInFailure error={signIn.error} />}
       footer={<Button label={t`Continue`} isLoading={signIn.isPending} onPress={form.submitForm} />}
     >
       <Section title={t`Cloud`}>

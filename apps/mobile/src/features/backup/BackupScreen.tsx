@@ -1,6 +1,5 @@
-import { isSameName, type KnownVault, type VaultItem } from '@keystow/core'
+import { ITEM_KINDS, type ItemReference, type KnownVault } from '@keystow/core'
 import { isPassphraseLongEnough, MIN_PASSPHRASE_LENGTH, WHOLE_VAULT_TARGETS } from '@keystow/core/backup'
-import { getVaultItems, getVaultLists } from '@keystow/core/inventory'
 import { Field, ListRow, MessageBox, PasswordField, RadioRows, RowGroup, Section, SwitchRow } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import { useLocalSearchParams } from 'expo-router'
@@ -11,7 +10,6 @@ import { bindTextField, type Form, type FormErrors, getFieldError } from '../../
 import { useForm } from '../../components/forms/useForm'
 import { FormScreen } from '../../components/navigation/FormScreen'
 import { useDiscardGuard } from '../../components/navigation/useDiscardGuard'
-import { useInventory } from '../../stores/useInventory'
 import { useCaptureProtection } from '../security'
 import { BackupResult } from './components/BackupResult'
 import { BatchProgressScreen } from './components/BatchProgressScreen'
@@ -21,7 +19,7 @@ import { useBackup } from './useBackup'
 
 interface BackupValues {
   isWholeVault: boolean
-  items: VaultItem[]
+  items: ItemReference[]
   isEncrypted: boolean
   passphrase: string
   repeatedPassphrase: string
@@ -116,13 +114,19 @@ function EncryptionFields({ form }: { form: Form<BackupValues> }): ReactNode {
 /** The route's `kind` and `name` parameters preselect one item. */
 export function BackupScreen({ vault }: { vault: KnownVault }): ReactNode {
   const { kind, name } = useLocalSearchParams<{ kind?: string; name?: string }>()
-  const lists = useInventory((state) => getVaultLists(state, vault.name))
   const [isChoosingItems, setIsChoosingItems] = useState(false)
   const { batch, create, share, result, hasUnsavedFile, problem } = useBackup(vault)
 
-  const items = name ? getVaultItems(lists).filter((item) => item.kind === kind && isSameName(item.name, name)) : []
+  const itemKind = ITEM_KINDS.find((candidate) => candidate === kind)
+  const items = itemKind && name ? [{ kind: itemKind, name, vaultName: vault.name }] : []
   const form = useForm<BackupValues>({
-    initialValues: { isWholeVault: !name, items, isEncrypted: true, passphrase: '', repeatedPassphrase: '' },
+    initialValues: {
+      isWholeVault: items.length === 0,
+      items,
+      isEncrypted: true,
+      passphrase: '',
+      repeatedPassphrase: '',
+    },
     validate: validateBackup,
     onSubmit: (values) => create.run(values.isWholeVault ? WHOLE_VAULT_TARGETS : values.items, getPassphrase(values)),
   })

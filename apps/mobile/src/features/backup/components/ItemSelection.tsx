@@ -1,4 +1,4 @@
-import { getItemKey, ITEM_KINDS, type VaultItem } from '@keystow/core'
+import { getItemKey, ITEM_KINDS, type ItemReference } from '@keystow/core'
 import { getVaultLists } from '@keystow/core/inventory'
 import { Button, ChoiceRow, GroupedList, SearchField, StateView } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
@@ -11,8 +11,8 @@ import { useInventory } from '../../../stores/useInventory'
 
 interface ItemSelectionProps {
   vaultName: string
-  value: readonly VaultItem[]
-  onChange(items: VaultItem[]): void
+  value: readonly ItemReference[]
+  onChange(items: ItemReference[]): void
   onDone(): void
 }
 
@@ -29,7 +29,7 @@ export function ItemSelection({ vaultName, value, onChange, onDone }: ItemSelect
     rows: lists[kind].items.filter(({ name }) => name.toLowerCase().includes(query)),
   }))
 
-  function renderRow(item: VaultItem): ReactNode {
+  function renderRow(item: ItemReference): ReactNode {
     const isChecked = selectedKeys.has(getItemKey(item))
     const toggleItem = (): void =>
       onChange(isChecked ? value.filter((other) => getItemKey(other) !== getItemKey(item)) : [...value, item])
