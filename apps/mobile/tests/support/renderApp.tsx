@@ -1,4 +1,3 @@
-import { webcrypto } from 'node:crypto'
 import path from 'node:path'
 import { createFakeDevice } from '@keystow/fake-device'
 import { createTestAuthorization } from '@keystow/preview/src/testAuthorization'
@@ -7,6 +6,7 @@ import { renderRouter } from 'expo-router/testing-library'
 import { Dimensions } from 'react-native'
 import { ServicesContext } from '../../src/services/Services'
 import { getAccountManager } from '../../src/stores/accountManager'
+import { testCrypto } from './testCrypto'
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../../src/app')
 
@@ -15,13 +15,13 @@ export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 
 
 /** A device and the fake clouds. `nextLogin` is what the user does on the next sign-in page. */
 export function createTestEnvironment(serviceOverrides = {}) {
-  const { clouds, logins, fetch } = createTestClouds({ crypto: webcrypto })
+  const { clouds, logins, fetch } = createTestClouds({ crypto: testCrypto })
   const environment = { clouds, cloud: clouds.commercial, logins, nextLogin: logins.full, authorizationRequests: [] }
   const authorization = createTestAuthorization(async (request) => {
     environment.authorizationRequests.push(request)
     return environment.nextLogin
   })
-  const device = createFakeDevice({ fetch, authorization, crypto: webcrypto, ...serviceOverrides })
+  const device = createFakeDevice({ fetch, authorization, crypto: testCrypto, ...serviceOverrides })
   return Object.assign(environment, { device })
 }
 

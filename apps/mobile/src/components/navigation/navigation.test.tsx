@@ -55,6 +55,17 @@ test('a draft survives a change between the wide and the narrow layout', async (
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('pager-token')
 })
 
+test('on a tablet, discarding a draft opens the selected vault', async () => {
+  await renderApp({ window: TABLET_WINDOW, url: '/vaults/kv-sandbox-dev/new-secret' })
+  await typeText('Name', 'pager-token')
+
+  await pressRow('kv-payments-dev')
+  await press('Discard')
+
+  expect(await screen.findByRole('heading', { name: 'kv-payments-dev' })).toBeOnTheScreen()
+  expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).not.toBeOnTheScreen()
+})
+
 test('on a tablet, selecting another vault asks before it discards a draft', async () => {
   await renderApp({ window: TABLET_WINDOW, url: '/vaults/kv-sandbox-dev/new-secret' })
   await typeText('Name', 'pager-token')

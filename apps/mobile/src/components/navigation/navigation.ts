@@ -22,14 +22,32 @@ export function goBack(): void {
   else router.replace('/')
 }
 
+type DiscardPrompt = (navigate: () => void) => unknown
+
+/** One entry for each open screen that has unsaved changes. */
+const discardPrompts = new Set<DiscardPrompt>()
+
+/** Returns a function that unregisters `prompt`. */
+export function registerDiscardPrompt(prompt: DiscardPrompt): () => void {
+  discardPrompts.add(prompt)
+  return () => discardPrompts.delete(prompt)
+}
+
+/** Closes every screen above the tabs and opens `href`. These are two navigations, so a draft's prompt precedes both. */
+export function replaceOpenScreens(href: string): void {
+  function navigate(): void {
+    if (router.canDismiss()) router.dismissAll()
+    router.navigate(href)
+  }
+  const prompt = [...discardPrompts].at(-1)
+  if (prompt) prompt(navigate)
+  else navigate()
+}
+
 export const IsListPaneContext = createContext(false)
 
 /** Returns a function that opens a screen. From a tablet's list pane, the screen replaces what the detail pane shows. */
 export function useOpenScreen(): (href: string) => void {
-  const isListPane = use(IsListPaneContext)
-  return (href) => {
-    if (isListPane && router.canDismiss()) router.dismissAll()
-    // Unlike `push`, `navigate` does not open the same screen twice on a double tap.
-    router.navigate(href)
-  }
+  // Unlike `push`, `navigate` does not open the same screen twice on a double tap.
+  return use(IsListPaneContext) ? replaceOpenScreens : (href) => router.navigate(href)
 }

@@ -1,8 +1,8 @@
 import { useConfirm } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { usePreventRemove } from 'expo-router'
-import { useEffect, useState } from 'react'
-import { goBack } from './navigation'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { goBack, registerDiscardPrompt } from './navigation'
 
 /**
  * Asks before the screen closes while `hasChanges` is true.
@@ -12,8 +12,9 @@ export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) =>
   const { t } = useLingui()
   const confirm = useConfirm()
   const [exit, setExit] = useState<{ navigate(): void } | null>(null)
+  const isGuarding = hasChanges && !exit
 
-  usePreventRemove(hasChanges && !exit, async ({ repeat }) => {
+  async function promptDiscard(navigate: () => void): Promise<void> {
     const isConfirmed = await confirm({
       title: t`Discard your changes?`,
       message: t`What you entered on this screen hasn't been saved.`,
@@ -21,8 +22,15 @@ export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) =>
       cancelLabel: t`Keep editing`,
       isDestructive: true,
     })
-    if (isConfirmed) setExit({ navigate: repeat })
-  })
+    if (isConfirmed) setExit({ navigate })
+  }
+
+  usePreventRemove(isGuarding, ({ repeat }) => promptDiscard(repeat))
+  const handleReplacement = useEffectEvent(promptDiscard)
+  useEffect(
+    () => (isGuarding ? registerDiscardPrompt((navigate) => handleReplacement(navigate)) : undefined),
+    [isGuarding]
+  )
 
   // The navigation waits for the render that lifts the guard.
   useEffect(() => {

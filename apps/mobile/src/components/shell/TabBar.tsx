@@ -1,22 +1,17 @@
 import { Icon, Text, Touchable, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { replaceOpenScreens } from '../navigation/navigation'
 import { TABS, type Tab, type TabName } from './tabs'
 
 const RAIL_WIDTH = 84
-
-function openTab({ href }: Tab): void {
-  if (router.canDismiss()) router.dismissAll()
-  router.navigate(href)
-}
 
 function TabButton({ tab, isActive }: { tab: Tab; isActive: boolean }): ReactNode {
   const { t } = useLingui()
   const color = isActive ? 'accent' : 'secondary'
   return (
-    <Touchable role="tab" aria-selected={isActive} onPress={() => openTab(tab)}>
+    <Touchable role="tab" aria-selected={isActive} onPress={() => replaceOpenScreens(tab.href)}>
       <YStack items="center" justify="center" minH={56} gap="0.5">
         <Icon icon={tab.icon} size={24} color={color} />
         <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
