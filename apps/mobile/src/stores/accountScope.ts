@@ -64,7 +64,7 @@ export function createAccountScope(
   services: Services,
   removalSignal: AbortSignal = new AbortController().signal
 ): AccountScope {
-  const { crypto, base64, clock } = services
+  const { crypto, base64, clock, connectivity } = services
   const controller = new AbortController()
   const { signal } = controller
   const cloud = CLOUDS[account.environment]
@@ -77,7 +77,13 @@ export function createAccountScope(
   const identityClient = { cloud, clientId: account.clientId, transport }
   const tokens = createTokenProvider({ client: identityClient, homeTenantId: account.tenantId, secureStorage, clock })
   const api = createVaultApi(createAzureClient({ cloud, transport, tokens, signal }))
-  const inventory = createInventory({ api, homeTenantId: account.tenantId, clock })
+  const inventory = createInventory({
+    api,
+    homeTenantId: account.tenantId,
+    clock,
+    storage,
+    isOffline: connectivity.isOffline,
+  })
 
   async function reauthenticate(challenge: SignInChallenge): Promise<void> {
     const result = await signIn(identityClient, services.authorization, challenge, account.username)

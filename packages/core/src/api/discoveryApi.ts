@@ -1,15 +1,36 @@
 import { z } from 'zod'
 import type { AzureClient, RequestOptions } from '../http/azureClient'
 import { collectPages, iteratePages } from '../http/paging'
-import { API_VERSIONS, buildManagementRequest, encodePath } from '../http/requests'
-import type { Subscription, Tenant, Vault } from '../model/vault'
+import { API_VERSIONS, buildManagementRequest, buildVaultRequest, encodePath } from '../http/requests'
+import { VaultError } from '../http/VaultError'
+import { ITEM_COLLECTIONS, type ItemKind, type VaultItem } from '../model/item'
+import type { Subscription, Tenant, Vault, VaultAddress } from '../model/vault'
+import { itemBodySchema, toVaultItem } from './itemSchemas'
 import { toVault, vaultBodySchema } from './vaultSchema'
+
+export const ITEM_PAGE_SIZE = 25
+
+// Resource Graph pages only a result that has `id`, and only an ordered one consistently.
+const VAULT_QUERY = [
+  "Resources | where type =~ 'microsoft.keyvault/vaults'",
+  'project id, name, location, tags, properties',
+  'order by id asc',
+].join(' | ')
+
+export interface ItemPage {
+  items: VaultItem[]
+  nextLink: string | null
+}
 
 export interface DiscoveryApi {
   /** Lists the home tenant and the guest tenants. */
   listTenants(homeTenantId: string, options?: RequestOptions): Promise<Tenant[]>
   listSubscriptions(tenantId: string, options?: RequestOptions): Promise<Subscription[]>
   listInSubscription(subscription: Subscription, options?: RequestOptions): Promise<Vault[]>
+  /** Lists the vaults of all subscriptions through Resource Graph, whose data lags behind changes. */
+  listInTenant(tenantId: string, options?: RequestOptions): Promise<Vault[]>
+  /** Reads the page of `items.list` at `link`, or the first page when `link` is null. A failed call can be repeated. */
+  listItemPage(vault: VaultAddress, kind: ItemKind, link: string | null, options?: RequestOptions): Promise<ItemPage>
 }
 
 const tenantSchema = z
@@ -20,6 +41,14 @@ const tenantSchema = z
   }))
 
 const subscriptionSchema = z.object({ subscriptionId: z.string(), displayName: z.string() })
+
+const queryResultSchema = z.object({
+  data: z.array(vaultBodySchema),
+  $skipToken: z.string().nullish(),
+  resultTruncated: z.string().nullish(),
+})
+
+const itemPageSchema = z.object({ value: z.array(itemBodySchema).nullish(), nextLink: z.string().nullish() })
 
 export function createDiscoveryApi(client: AzureClient): DiscoveryApi {
   function listAll<T>(
@@ -51,5 +80,32 @@ export function createDiscoveryApi(client: AzureClient): DiscoveryApi {
         { tenantId, apiVersion: API_VERSIONS.vaultManagement, ...options },
         vaultBodySchema.transform((body) => toVault(client.cloud, body))
       ),
+
+    async listInTenant(tenantId, options) {
+      const vaults: Vault[] = []
+      let $skipToken: string | undefined
+      do {
+        const request = buildManagementRequest(client, 'POST', '/providers/Microsoft.ResourceGraph/resources', {
+          tenantId,
+          apiVersion: API_VERSIONS.resourceGraph,
+          body: { query: VAULT_QUERY, options: { resultFormat: 'objectArray', $skipToken } },
+          ...options,
+        })
+        const result = await client.fetchJson(request, queryResultSchema)
+        $skipToken = result.$skipToken ?? undefined
+        if (result.resultTruncated === 'true' && !$skipToken) {
+          throw new VaultError('invalidResponse', { code: 'resultTruncated' })
+        }
+        vaults.push(...result.data.map((body) => toVault(client.cloud, body)))
+      } while ($skipToken)
+      return vaults
+    },
+
+    async listItemPage(vault, kind, link, options) {
+      const query = { maxresults: String(ITEM_PAGE_SIZE), ...(kind === 'certificate' && { includePending: 'true' }) }
+      const request = buildVaultRequest(vault, 'GET', `/${ITEM_COLLECTIONS[kind]}`, { query, ...options })
+      const { value, nextLink } = await client.fetchJson({ ...request, url: link ?? request.url }, itemPageSchema)
+      return { items: (value ?? []).map((body) => toVaultItem(vault, kind, body)), nextLink: nextLink || null }
+    },
   }
 }

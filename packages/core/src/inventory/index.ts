@@ -1,2 +1,4 @@
 export * from './inventory'
 export * from './inventoryState'
+export * from './itemFilter'
+export * from './vaultSummary'

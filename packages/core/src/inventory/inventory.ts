@@ -1,29 +1,45 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { VaultApi } from '../api/vaultApi'
-import { collectPages } from '../http/paging'
-import { toVaultError } from '../http/VaultError'
-import { ITEM_KINDS, type ItemKind, type ItemReference, isSameName, type VaultItem } from '../model/item'
-import type { KnownVault, Subscription, Tenant } from '../model/vault'
-import type { Clock } from '../platform'
-import {
-  EMPTY_INVENTORY,
-  getVaultLists,
-  type InventoryState,
-  type ItemList,
-  type TenantFailure,
-} from './inventoryState'
+import type { RequestOptions } from '../http/azureClient'
+import { VaultError } from '../http/VaultError'
+import { ITEM_KINDS, type ItemReference, type VaultItem } from '../model/item'
+import type { KnownVault } from '../model/vault'
+import type { Clock, KeyValueStorage } from '../platform'
+import { createMemoryStorage } from '../storage/keyValueStorage'
+import { discoverAccount } from './accountDiscovery'
+import { createInventoryCache } from './inventoryCache'
+import { EMPTY_INVENTORY, type InventoryState, type SyncStatus } from './inventoryState'
+import { pickItemFields } from './itemMerge'
+import { createListBuffer } from './listBuffer'
+import { createListSync } from './listSync'
+import { createPersistence } from './persistence'
+import { createRequestScheduler } from './requestScheduler'
+import { createVaultRegistry } from './vaultRegistry'
 
-/** The metadata of one account's vaults and items. Sync methods never reject: a failure becomes state. */
+const STALE_AFTER_MS = 5 * 60_000
+/** Above every list except those of the open vault. */
+const DISCOVERY_PRIORITY = Number.MAX_SAFE_INTEGER
+
+/**
+ * The metadata of one account's vaults and items. Sync methods never reject: a failure becomes state.
+ * They are safe to call concurrently, and send no request while the device is offline.
+ */
 export interface Inventory {
   store: StoreApi<InventoryState>
-  /** Resolves once the whole cache is in `store`. */
+  /** Resolves once the whole cache is in `store`. The cached vaults are there earlier. */
   ready: Promise<void>
-  /** Discovers the vaults and reads each of them. */
+  /** Discovers the vaults and reads each of them, joining what is already running. Resolves once the result is cached. */
   syncAll(): Promise<void>
+  /** As `syncAll`, for the parts that failed or were last read more than five minutes ago. */
+  syncStale(): Promise<void>
+  /** Reads a vault from its first page, so the result includes every change made before the call. */
   syncVault(vaultName: string): Promise<void>
+  /** The open vault is loaded and synced ahead of the others, and is read again when its data is old. */
+  setOpenVault(vaultName: string | null): void
   /** Records the result of the user's own write. */
   upsertItem(item: VaultItem): void
   removeItem(item: ItemReference): void
+  /** Records a created or changed vault, or one that was opened by its address. */
   upsertVault(vault: KnownVault): void
   removeVault(vaultName: string): void
 }
@@ -32,82 +48,142 @@ export interface InventoryOptions {
   api: VaultApi
   homeTenantId: string
   clock: Clock
+  /** Holds the cache. Without it the inventory lasts as long as the process. */
+  storage?: KeyValueStorage
+  isOffline?(): boolean
 }
 
-export function createInventory({ api, homeTenantId, clock }: InventoryOptions): Inventory {
-  const store = createStore<InventoryState>(() => EMPTY_INVENTORY)
+type StatusFilter = (status: SyncStatus) => boolean
 
-  function updateList(vaultName: string, kind: ItemKind, getChanges: (list: ItemList) => Partial<ItemList>): void {
-    store.setState((state) => {
-      const lists = getVaultLists(state, vaultName)
-      const list = { ...lists[kind], ...getChanges(lists[kind]) }
-      return { lists: new Map(state.lists).set(vaultName, { ...lists, [kind]: list }) }
-    })
+export function createInventory(options: InventoryOptions): Inventory {
+  const { api, homeTenantId, clock, storage = createMemoryStorage(), isOffline = () => false } = options
+  let openVaultName: string | null = null
+  let runningDiscovery: Promise<void> | null = null
+
+  const store = createStore<InventoryState>(() => ({
+    ...EMPTY_INVENTORY,
+    discovery: { ...EMPTY_INVENTORY.discovery, isSyncing: true },
+  }))
+  const scheduler = createRequestScheduler()
+  const buffer = createListBuffer(store)
+  const registry = createVaultRegistry({ store, clock, onRemove: stopVaultSync })
+  const persistence = createPersistence({ cache: createInventoryCache(storage), store, buffer, registry })
+  const listSync = createListSync({
+    api,
+    buffer,
+    scheduler,
+    clock,
+    isOffline,
+    isForeground: (vaultName) => vaultName === openVaultName,
+    onVaultSettled: persistence.saveVault,
+  })
+
+  const isOld: StatusFilter = ({ syncedAt }) =>
+    syncedAt === null || Math.abs(clock.getTime() - syncedAt) > STALE_AFTER_MS
+  const isStale: StatusFilter = (status) => status.isSyncing || status.error !== null || isOld(status)
+
+  function stopVaultSync(vaultName: string): void {
+    listSync.cancelVault(vaultName)
+    buffer.publishChanges()
   }
 
-  async function syncList(vault: KnownVault, kind: ItemKind): Promise<void> {
-    updateList(vault.name, kind, () => ({ isSyncing: true }))
-    try {
-      const items = (await collectPages(api.items.list(vault, kind))).filter((item) => !item.managed)
-      updateList(vault.name, kind, () => ({ items, isSyncing: false, error: null, syncedAt: clock.getTime() }))
-    } catch (error) {
-      updateList(vault.name, kind, () => ({ isSyncing: false, error: toVaultError(error) }))
+  async function scheduleRequest<Result>(request: (options: RequestOptions) => Promise<Result>): Promise<Result> {
+    let result!: Result
+    await scheduler.runChain({
+      getPriority: () => DISCOVERY_PRIORITY,
+      async sendNext(signal) {
+        if (isOffline()) throw new VaultError('unreachable')
+        result = await request({ signal })
+        return false
+      },
+    })
+    return result
+  }
+
+  /** Marks the lists as syncing before it yields. Their first requests wait for `earlierLoad`. */
+  async function syncVaults(
+    vaults: KnownVault[],
+    shouldSync: StatusFilter,
+    earlierLoad?: Promise<void>
+  ): Promise<void> {
+    const syncs = vaults.flatMap((vault) => {
+      const cacheLoad = Promise.resolve(earlierLoad).then(() => persistence.loadVault(vault.name))
+      const kinds = ITEM_KINDS.filter((kind) => shouldSync(buffer.getLists(vault.name)[kind]))
+      return kinds.map((kind) => listSync.syncList(vault, kind, cacheLoad))
+    })
+    buffer.publishChanges()
+    await Promise.all(syncs)
+  }
+
+  async function syncAccount(shouldSync: StatusFilter): Promise<void> {
+    await persistence.vaultsLoad
+    const startedNames = new Set<string>()
+    const syncs: Promise<void>[] = []
+
+    function syncNewVaults(): void {
+      const vaults = [...store.getState().vaults.values()].filter(({ name }) => !startedNames.has(name))
+      for (const { name } of vaults) startedNames.add(name)
+      syncs.push(syncVaults(vaults, shouldSync, persistence.itemsLoad))
     }
+
+    async function runDiscovery(): Promise<void> {
+      await discoverAccount({ api, scheduleRequest, store, registry, homeTenantId, clock, onVaults: syncNewVaults })
+      runningDiscovery = null
+      persistence.saveDiscovery()
+    }
+
+    syncNewVaults()
+    const { discovery, tenantFailures } = store.getState()
+    if (shouldSync(discovery) || tenantFailures.length > 0) runningDiscovery ??= runDiscovery()
+    await runningDiscovery
+    // A discovery that this call joined has started the syncs of the vaults that it found.
+    const foundVaults = [...store.getState().vaults.values()].filter(({ name }) => !startedNames.has(name))
+    await Promise.all([...syncs, syncVaults(foundVaults, ({ isSyncing }) => isSyncing), persistence.itemsLoad])
+    buffer.publishChanges()
+    await persistence.waitForSaves()
   }
 
   async function syncVault(vaultName: string): Promise<void> {
+    await persistence.vaultsLoad
     const vault = store.getState().vaults.get(vaultName)
-    if (vault) await Promise.all(ITEM_KINDS.map((kind) => syncList(vault, kind)))
+    if (!vault) return
+    listSync.cancelVault(vaultName)
+    await syncVaults([vault], () => true)
+    buffer.publishChanges()
   }
 
-  async function discoverVaults(): Promise<void> {
-    const tenants = await api.vaults.listTenants(homeTenantId)
-    const subscriptions: Subscription[] = []
-    const vaults = new Map<string, KnownVault>()
-    const tenantFailures: TenantFailure[] = []
+  async function openVault(vaultName: string): Promise<void> {
+    await persistence.vaultsLoad
+    const vault = store.getState().vaults.get(vaultName)
+    if (!vault) return
+    void persistence.loadVault(vaultName).then(buffer.publishChanges)
+    await syncVaults([vault], (status) => status.error === null && isOld(status))
+  }
 
-    async function discoverTenant(tenant: Tenant): Promise<void> {
-      const tenantSubscriptions = await api.vaults.listSubscriptions(tenant.id)
-      subscriptions.push(...tenantSubscriptions)
-      const vaultLists = await Promise.all(tenantSubscriptions.map((entry) => api.vaults.listInSubscription(entry)))
-      for (const vault of vaultLists.flat()) vaults.set(vault.name, vault)
-    }
-
-    await Promise.all(
-      tenants.map((tenant) =>
-        discoverTenant(tenant).catch((error: unknown) => tenantFailures.push({ tenant, error: toVaultError(error) }))
-      )
-    )
-    const discovery = { isSyncing: false, error: null, syncedAt: clock.getTime() }
-    store.setState({ tenants, subscriptions, vaults, tenantFailures, discovery })
+  function recordItemWrite(reference: ItemReference, item: VaultItem | null): void {
+    listSync.applyWrite(reference, item)
+    persistence.saveVault(reference.vaultName)
   }
 
   return {
     store,
-    ready: Promise.resolve(),
+    ready: persistence.itemsLoad,
+    syncAll: () => syncAccount(() => true),
+    syncStale: () => syncAccount(isStale),
     syncVault,
-    async syncAll() {
-      store.setState(({ discovery }) => ({ discovery: { ...discovery, isSyncing: true } }))
-      await discoverVaults().catch((error: unknown) =>
-        store.setState(({ discovery }) => ({
-          discovery: { ...discovery, isSyncing: false, error: toVaultError(error) },
-        }))
-      )
-      await Promise.all([...store.getState().vaults.keys()].map(syncVault))
+    setOpenVault(vaultName) {
+      openVaultName = vaultName
+      if (vaultName !== null) void openVault(vaultName)
     },
-    upsertItem: (item) =>
-      updateList(item.vaultName, item.kind, ({ items }) => ({
-        items: [...items.filter(({ name }) => !isSameName(name, item.name)), item],
-      })),
-    removeItem: (item) =>
-      updateList(item.vaultName, item.kind, ({ items }) => ({
-        items: items.filter(({ name }) => !isSameName(name, item.name)),
-      })),
-    upsertVault: (vault) => store.setState(({ vaults }) => ({ vaults: new Map(vaults).set(vault.name, vault) })),
-    removeVault: (vaultName) =>
-      store.setState(({ vaults, lists }) => ({
-        vaults: new Map([...vaults].filter(([name]) => name !== vaultName)),
-        lists: new Map([...lists].filter(([name]) => name !== vaultName)),
-      })),
+    upsertItem: (item) => recordItemWrite(item, pickItemFields(item)),
+    removeItem: (item) => recordItemWrite(item, null),
+    upsertVault(vault) {
+      registry.upsertVault(vault)
+      persistence.saveDiscovery()
+    },
+    removeVault(vaultName) {
+      registry.removeVault(vaultName)
+      persistence.saveDiscovery()
+    },
   }
 }

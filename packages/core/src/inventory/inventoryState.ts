@@ -24,6 +24,7 @@ export interface TenantFailure {
 }
 
 export interface InventoryState {
+  /** `isSyncing` is also true from the start until the first discovery ends, because more vaults may appear. */
   discovery: SyncStatus
   tenants: readonly Tenant[]
   tenantFailures: readonly TenantFailure[]
@@ -32,6 +33,8 @@ export interface InventoryState {
   vaults: ReadonlyMap<string, KnownVault>
   /** By vault name. Read it through `getVaultLists`. */
   lists: ReadonlyMap<string, VaultLists>
+  /** True while a failed write to the cache has not been repeated successfully. */
+  hasCacheWriteFailed: boolean
 }
 
 const EMPTY_LIST: ItemList = { items: [], isSyncing: false, error: null, syncedAt: null }
@@ -44,6 +47,11 @@ export const EMPTY_INVENTORY: InventoryState = {
   subscriptions: [],
   vaults: new Map(),
   lists: new Map(),
+  hasCacheWriteFailed: false,
+}
+
+export function mapItemKinds<Value>(getValue: (kind: ItemKind) => Value): Record<ItemKind, Value> {
+  return { secret: getValue('secret'), key: getValue('key'), certificate: getValue('certificate') }
 }
 
 export function getVaultLists(state: InventoryState, vaultName: string): VaultLists {
@@ -65,4 +73,16 @@ export function isVaultRead(lists: VaultLists): boolean {
 
 export function countReadVaults(state: InventoryState): number {
   return [...state.vaults.keys()].filter((vaultName) => isVaultRead(getVaultLists(state, vaultName))).length
+}
+
+export function isVaultSyncing(lists: VaultLists): boolean {
+  return ITEM_KINDS.some((kind) => lists[kind].isSyncing)
+}
+
+/** Returns the fraction of lists that are not waiting for Azure, from 0 to 1, or null when no sync is running. */
+export function getSyncProgress(state: InventoryState): number | null {
+  let syncingCount = 0
+  for (const lists of state.lists.values()) syncingCount += ITEM_KINDS.filter((kind) => lists[kind].isSyncing).length
+  if (syncingCount === 0 && !state.discovery.isSyncing) return null
+  return state.vaults.size === 0 ? 0 : 1 - syncingCount / (state.vaults.size * ITEM_KINDS.length)
 }

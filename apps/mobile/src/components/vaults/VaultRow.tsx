@@ -1,5 +1,5 @@
-import { hasVaultResource, type KnownVault, summarizeExpiry } from '@keystow/core'
-import { getVaultError, getVaultItems, getVaultLists, isVaultRead, type VaultLists } from '@keystow/core/inventory'
+import { hasVaultResource, ITEM_KINDS, type ItemKind, type KnownVault, summarizeExpiry } from '@keystow/core'
+import { getVaultItems, getVaultLists, summarizeVault, type VaultSummary } from '@keystow/core/inventory'
 import { Badge, Icon, ListRow, Spinner } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import ClockIcon from 'lucide-react-native/icons/clock'
@@ -8,17 +8,28 @@ import type { ReactNode } from 'react'
 import { useSettings } from '../../stores/settings'
 import { useInventory } from '../../stores/useInventory'
 import { describeError, summarizeError } from '../errors/describeError'
-import { joinDetails } from '../format/labels'
+import { formatAge } from '../format/dates'
+import { getKindPluralLabel, joinDetails } from '../format/labels'
 import { formatRegion } from '../format/regions'
 import { useNow } from '../hooks/useNow'
 import { SEVERITY_TONES } from '../items/ItemStatusBadge'
 import { getVaultHref, useOpenScreen } from '../navigation/navigation'
 
-function getSubtitle(vault: KnownVault, lists: VaultLists, itemCount: number): string {
-  const error = getVaultError(lists)
-  if (error) return summarizeError(error)
-  const contents = isVaultRead(lists) ? plural(itemCount, { one: '# item', other: '# items' }) : t`Reading…`
-  return joinDetails(hasVaultResource(vault) && formatRegion(vault.location), contents)
+function describeRole(permittedKinds: readonly ItemKind[]): string | null {
+  if (permittedKinds.length === ITEM_KINDS.length) return null
+  const [firstKind = '', secondKind] = permittedKinds.map((kind) => getKindPluralLabel(kind).toLowerCase())
+  return secondKind ? t`${firstKind} and ${secondKind} only` : t`${firstKind} only`
+}
+
+function getSubtitle(vault: KnownVault, summary: VaultSummary, now: number): string {
+  const { itemCount, error, permittedKinds, syncedAt, isIncomplete } = summary
+  if (error) {
+    const age = syncedAt !== null && formatAge(syncedAt, now)
+    return joinDetails(summarizeError(error), age && t`saved ${age}`)
+  }
+  const region = hasVaultResource(vault) && formatRegion(vault.location)
+  if (isIncomplete) return joinDetails(region, itemCount > 0 ? t`${itemCount} so far…` : t`Reading…`)
+  return joinDetails(region, plural(itemCount, { one: '# item', other: '# items' }), describeRole(permittedKinds))
 }
 
 interface VaultRowProps {
@@ -31,9 +42,9 @@ interface VaultRowProps {
 export function VaultRow({ vault, title = vault.name, isSelected }: VaultRowProps): ReactNode {
   const openScreen = useOpenScreen()
   const lists = useInventory((state) => getVaultLists(state, vault.name))
-  const items = getVaultItems(lists)
-  const { itemCount, worstSeverity } = summarizeExpiry(items, useNow(), useSettings().thresholds)
-  const error = getVaultError(lists)
+  const now = useNow()
+  const summary = summarizeVault(lists)
+  const { itemCount, worstSeverity } = summarizeExpiry(getVaultItems(lists), now, useSettings().thresholds)
 
   const severityLabel = worstSeverity === 'warning' ? t`expiring` : t`expiring, urgent`
   const badge = worstSeverity && (
@@ -44,17 +55,17 @@ export function VaultRow({ vault, title = vault.name, isSelected }: VaultRowProp
       description={`${itemCount} ${severityLabel}`}
     />
   )
-  const readIndicator = error ? (
-    <Icon icon={describeError(error).icon} color="warning" />
+  const readIndicator = summary.error ? (
+    <Icon icon={describeError(summary.error).icon} color="warning" />
   ) : (
-    !isVaultRead(lists) && <Spinner />
+    summary.isIncomplete && <Spinner />
   )
 
   return (
     <ListRow
       icon={VaultIcon}
       title={title}
-      subtitle={getSubtitle(vault, lists, items.length)}
+      subtitle={getSubtitle(vault, summary, now)}
       status={badge}
       trailing={readIndicator || undefined}
       isSelected={isSelected}

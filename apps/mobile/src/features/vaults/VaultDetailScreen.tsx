@@ -13,6 +13,7 @@ import ArchiveIcon from 'lucide-react-native/icons/archive'
 import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore'
 import BuildingIcon from 'lucide-react-native/icons/building-2'
 import ContactIcon from 'lucide-react-native/icons/contact'
+import ListXIcon from 'lucide-react-native/icons/list-x'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import SettingsIcon from 'lucide-react-native/icons/settings'
 import type { ComponentType, ReactNode } from 'react'
@@ -25,7 +26,7 @@ import { getVaultHref } from '../../components/navigation/navigation'
 import { Screen } from '../../components/navigation/Screen'
 import { NoResourceAccessState } from '../../components/navigation/VaultRoute'
 import { useInventory, useItemList } from '../../stores/useInventory'
-import { useIsOffline } from '../../stores/useScope'
+import { useIsOffline, useScope } from '../../stores/useScope'
 import { ItemListTab } from './components/ItemListTab'
 
 /** From this window width, the detail pane has room for the create button beside the title. */
@@ -50,6 +51,7 @@ function NewItemButton({ vault, kind }: { vault: KnownVault; kind: ItemKind }): 
 }
 
 function VaultMenu({ vault }: { vault: KnownVault }): ReactNode {
+  const { inventory } = useScope()
   const isDisabled = useIsOffline()
   const openSubpath = (subpath: string) => (): void => router.navigate(getVaultHref(vault.name, subpath))
   const actions: MenuAction[] = [
@@ -59,7 +61,15 @@ function VaultMenu({ vault }: { vault: KnownVault }): ReactNode {
     { label: t`Certificate contacts`, icon: ContactIcon, onPress: openSubpath('/contacts') },
     { label: t`Vault settings`, icon: SettingsIcon, onPress: openSubpath('/settings') },
   ]
-  return <MenuButton title={vault.name} actions={actions} />
+
+  function forgetVault(): void {
+    inventory.removeVault(vault.name)
+    router.dismissTo('/')
+  }
+
+  // Discovery never removes a vault that was opened by its address.
+  const forgetAction = { label: t`Remove from my list`, icon: ListXIcon, onPress: forgetVault }
+  return <MenuButton title={vault.name} actions={hasVaultResource(vault) ? actions : [...actions, forgetAction]} />
 }
 
 function useVaultSubtitle(vault: KnownVault): string {

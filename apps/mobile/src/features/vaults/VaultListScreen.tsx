@@ -1,4 +1,5 @@
 import { hasVaultResource, type KnownVault, type Subscription } from '@keystow/core'
+import { filterByName } from '@keystow/core/inventory'
 import { GroupedList, type ListGroup, PAGE_MARGIN, SearchField, StateView, useIsWide, YStack } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import { useGlobalSearchParams } from 'expo-router'
@@ -13,8 +14,9 @@ import { WriteButton } from '../../components/navigation/FormScreen'
 import { useOpenScreen } from '../../components/navigation/navigation'
 import { VaultRow } from '../../components/vaults/VaultRow'
 import { useInventory } from '../../stores/useInventory'
-import { useScope } from '../../stores/useScope'
-import { DiscoveryNotices } from './components/DiscoveryNotices'
+import { useIsOffline, useScope } from '../../stores/useScope'
+import { CacheFailureNotice, DiscoveryNotices } from './components/DiscoveryNotices'
+import { NotSavedState } from './components/NotSavedState'
 import { VaultListHero, VaultListPaneHeader } from './components/VaultListHeader'
 
 function groupBySubscription(
@@ -42,6 +44,7 @@ function EmptyVaultList({ query }: { query: string }): ReactNode {
   const { inventory } = useScope()
   const openScreen = useOpenScreen()
   const { isSyncing, syncedAt, error } = useInventory((state) => state.discovery)
+  const isOffline = useIsOffline()
 
   if (query !== '')
     return (
@@ -51,7 +54,8 @@ function EmptyVaultList({ query }: { query: string }): ReactNode {
         message={t`Check the spelling, or use Search to look inside your vaults.`}
       />
     )
-  if (error && !isSyncing) return <ErrorState error={error} onRetry={inventory.syncAll} />
+  if (isOffline && error && syncedAt === null) return <NotSavedState />
+  if (!isOffline && error && !isSyncing) return <ErrorState error={error} onRetry={inventory.syncAll} />
   if (syncedAt === null) return <LoadingState />
   return (
     <StateView
@@ -72,8 +76,7 @@ export function VaultListScreen({ accountButton }: { accountButton?: ReactNode }
   const vaults = useInventory((state) => state.vaults)
   const subscriptions = useInventory((state) => state.subscriptions)
   const [queryText, setQueryText] = useState('')
-  const query = queryText.trim().toLowerCase()
-  const matchingVaults = [...vaults.values()].filter(({ name }) => name.includes(query))
+  const matchingVaults = filterByName([...vaults.values()], queryText)
 
   const header = (
     <YStack gap="3" pb="3">
@@ -81,6 +84,7 @@ export function VaultListScreen({ accountButton }: { accountButton?: ReactNode }
       <YStack gap="3" px={PAGE_MARGIN}>
         {vaults.size > 0 && <SearchField label={t`Search vaults`} value={queryText} onChangeText={setQueryText} />}
         <DiscoveryNotices />
+        <CacheFailureNotice />
       </YStack>
     </YStack>
   )
@@ -92,7 +96,7 @@ export function VaultListScreen({ accountButton }: { accountButton?: ReactNode }
         groups={groupBySubscription(matchingVaults, subscriptions)}
         getRowKey={(vault) => vault.name}
         renderRow={(vault) => <VaultRow vault={vault} isSelected={isWide && vault.name === openVaultName} />}
-        emptyState={<EmptyVaultList query={query} />}
+        emptyState={<EmptyVaultList query={queryText.trim()} />}
         onRefresh={inventory.syncAll}
       />
       <StatusBarBackdrop />

@@ -33,9 +33,24 @@ function TenantNotice({ tenant, error }: TenantFailure): ReactNode {
 /** Says why the listed vaults may be incomplete or out of date. Offline, the banner says it. */
 export function DiscoveryNotices(): ReactNode {
   const { inventory } = useScope()
-  const error = useInventory((state) => (state.vaults.size > 0 ? state.discovery.error : null))
+  const error = useInventory(({ vaults, discovery }) =>
+    vaults.size > 0 && !discovery.isSyncing ? discovery.error : null
+  )
   const tenantFailures = useInventory((state) => state.tenantFailures)
   if (useIsOffline()) return null
   if (error) return <ErrorNotice tone="warning" error={error} onRetry={inventory.syncAll} />
   return tenantFailures.map((failure) => <TenantNotice key={failure.tenant.id} {...failure} />)
+}
+
+export function CacheFailureNotice(): ReactNode {
+  const { t } = useLingui()
+  return (
+    useInventory((state) => state.hasCacheWriteFailed) && (
+      <MessageBox
+        tone="warning"
+        title={t`Couldn't save your vaults for offline use`}
+        message={t`Free some storage on this device, then refresh.`}
+      />
+    )
+  )
 }

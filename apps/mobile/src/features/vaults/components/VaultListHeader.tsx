@@ -1,5 +1,4 @@
-import { summarizeExpiry } from '@keystow/core'
-import { countReadVaults, getVaultItems } from '@keystow/core/inventory'
+import { countExpiringItems, countReadVaults, getSyncProgress } from '@keystow/core/inventory'
 import {
   ActionCard,
   ButtonRow,
@@ -8,6 +7,7 @@ import {
   MenuButton,
   PAGE_MARGIN,
   PageTitle,
+  ProgressBar,
   XStack,
   YStack,
 } from '@keystow/ui'
@@ -34,6 +34,17 @@ function useCoverageText(): string | null {
   return plural(vaultCount, { one: `${readCount} of # vault read`, other: `${readCount} of # vaults read` })
 }
 
+/** Lies in the gap below the title, so that nothing moves when a sync starts or ends. */
+function SyncProgress(): ReactNode {
+  const progress = useInventory(getSyncProgress)
+  if (useIsOffline() || progress === null) return null
+  return (
+    <YStack position="absolute" l={0} r={0} b={-7}>
+      <ProgressBar value={progress} label={t`Reading vaults`} height={3} />
+    </YStack>
+  )
+}
+
 function VaultListMenu({ variant }: { variant?: 'onHero' }): ReactNode {
   const { inventory } = useScope()
   const openScreen = useOpenScreen()
@@ -48,9 +59,7 @@ function VaultListMenu({ variant }: { variant?: 'onHero' }): ReactNode {
 function ExpiringCard(): ReactNode {
   const now = useNow()
   const { thresholds } = useSettings()
-  const expiringCount = useInventory(
-    (state) => summarizeExpiry([...state.lists.values()].flatMap(getVaultItems), now, thresholds).itemCount
-  )
+  const expiringCount = useInventory((state) => countExpiringItems(state, now, thresholds))
   const title = expiringCount > 0 ? t`${expiringCount} expiring\nsoon` : t`Check\nexpiry`
   return (
     <ActionCard variant="primary" icon={CalendarClockIcon} title={title} onPress={() => router.navigate('/expiry')} />
@@ -64,7 +73,10 @@ export function VaultListHero({ accountButton }: { accountButton: ReactNode }): 
   const now = useNow()
   const coverageText = useCoverageText()
   const syncedAt = useInventory((state) => state.discovery.syncedAt)
+  const isSyncing = useInventory((state) => getSyncProgress(state) !== null) && !isOffline
   const age = syncedAt !== null && formatAge(syncedAt, now)
+  const statusText = isSyncing ? t`updating…` : age && t`updated ${age}`
+  const subtitle = isSyncing && !coverageText ? t`Looking for your vaults…` : joinDetails(coverageText, statusText)
 
   return (
     <YStack gap="3" px={PAGE_MARGIN} pt={insets.top + 12} pb="9">
@@ -73,7 +85,10 @@ export function VaultListHero({ accountButton }: { accountButton: ReactNode }): 
         {accountButton}
         <VaultListMenu variant="onHero" />
       </XStack>
-      <PageTitle title={t`Vaults`} subtitle={joinDetails(coverageText, age && t`updated ${age}`)} />
+      <YStack>
+        <PageTitle title={t`Vaults`} subtitle={subtitle} />
+        <SyncProgress />
+      </YStack>
       <ButtonRow>
         <ExpiringCard />
         <ActionCard
@@ -93,7 +108,7 @@ export function VaultListPaneHeader(): ReactNode {
   const openScreen = useOpenScreen()
   const isOffline = useIsOffline()
   return (
-    <YStack px={PAGE_MARGIN} pt={insets.top + PAGE_MARGIN}>
+    <YStack mx={PAGE_MARGIN} pt={insets.top + PAGE_MARGIN}>
       <PageTitle
         title={t`Vaults`}
         subtitle={joinDetails(useOrganizationName(), useCoverageText())}
@@ -110,6 +125,7 @@ export function VaultListPaneHeader(): ReactNode {
           </>
         }
       />
+      <SyncProgress />
     </YStack>
   )
 }

@@ -1,0 +1,36 @@
+import { useGlobalSearchParams } from 'expo-router'
+import { useEffect, useLayoutEffect } from 'react'
+import { AppState } from 'react-native'
+import { useScope } from '../../stores/useScope'
+
+/** Syncs the inventory at launch, on reconnection and on return from the background, with the open vault first. */
+export function SyncTriggers(): null {
+  const { inventory, services } = useScope()
+  const { connectivity } = services
+  const openVaultName = useGlobalSearchParams<{ vault?: string }>().vault?.toLowerCase() ?? null
+
+  // Layout effects, so that a deep link to something that is not cached never shows "not found" before the sync starts.
+  useLayoutEffect(() => inventory.setOpenVault(openVaultName), [inventory, openVaultName])
+  useLayoutEffect(() => void inventory.syncAll(), [inventory])
+
+  useEffect(() => {
+    let wasOffline = connectivity.isOffline()
+    return connectivity.subscribe(() => {
+      const hasReconnected = wasOffline && !connectivity.isOffline()
+      wasOffline = connectivity.isOffline()
+      if (hasReconnected) void inventory.syncAll()
+    })
+  }, [inventory, connectivity])
+
+  useEffect(() => {
+    // On iOS a biometric prompt makes the app `inactive`, which is no reason to sync.
+    let wasInBackground = AppState.currentState === 'background'
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active' && wasInBackground) void inventory.syncStale()
+      if (status !== 'inactive') wasInBackground = status === 'background'
+    })
+    return () => subscription.remove()
+  }, [inventory])
+
+  return null
+}
