@@ -1,4 +1,4 @@
-import { getWarningLimit } from '../expiry/warningLimit'
+import { getWarningLimit } from '../expiry/thresholds'
 import type { VaultItem } from '../model/item'
 
 export type ItemStatus = 'expired' | 'expiring' | 'noExpiry' | 'enabled' | 'disabled'

@@ -1,8 +1,102 @@
-import { useLingui } from '@lingui/react/macro'
-import type { ReactNode } from 'react'
+import { type KnownVault, memoizeByOwner } from '@keystow/core'
+import { createExpiryReport, type ExpiryCategory, getExpiryGroups } from '@keystow/core/expiry'
+import { getVaultError, getVaultLists, type InventoryState } from '@keystow/core/inventory'
+import { PAGE_MARGIN, StateView, XStack, YStack } from '@keystow/ui'
+import { t } from '@lingui/core/macro'
+import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check'
+import { type ReactNode, useDeferredValue } from 'react'
+import { useStore } from 'zustand'
+import { createStore } from 'zustand/vanilla'
+import { FilterChip } from '../../components/FilterChip'
+import { joinDetails } from '../../components/format/labels'
+import { useNow } from '../../components/hooks/useNow'
+import { EntryList } from '../../components/items/EntryList'
 import { TabScreen } from '../../components/navigation/Screen'
+import { InventoryFallback } from '../../components/vaults/InventoryFallback'
+import { useCoverageText } from '../../components/vaults/useCoverageText'
+import type { AccountScope } from '../../stores/accountScope'
+import { useSettings } from '../../stores/settings'
+import { useInventory } from '../../stores/useInventory'
+import { useScope } from '../../stores/useScope'
+import { CountTiles } from './components/CountTiles'
+import { ExportButton } from './components/ExportButton'
+import { ReminderNotice } from './components/ReminderNotice'
+import { WeekChart } from './components/WeekChart'
+import { EXPIRY_CATEGORIES, getCategoryLabel, getEmptyTitle, getGroupLabel } from './expiryLabels'
+
+// Not component state, because rotating a tablet can move the screen between the list pane and the navigator.
+const getCategoryStore = memoizeByOwner((_scope: AccountScope) => createStore<ExpiryCategory>(() => 'due'))
+
+function getFailedVaults(state: InventoryState): KnownVault[] {
+  return [...state.vaults.values()].filter(({ name }) => getVaultError(getVaultLists(state, name)) !== null)
+}
 
 export function ExpiryScreen(): ReactNode {
-  const { t } = useLingui()
-  return <TabScreen title={t`Expiry`}>{null}</TabScreen>
+  const scope = useScope()
+  const now = useNow()
+  const { thresholds } = useSettings()
+  const categoryStore = getCategoryStore(scope)
+  const category = useStore(categoryStore)
+  const setCategory = (nextCategory: ExpiryCategory): void => categoryStore.setState(nextCategory)
+  const coverageText = useCoverageText()
+  const state = useDeferredValue(useInventory((currentState) => currentState))
+
+  const { counts, weeks } = createExpiryReport(state, now, thresholds)
+  const groups = getExpiryGroups(state, category, now, thresholds)
+  const failedVaults = getFailedVaults(state)
+  const failedCount = failedVaults.length
+  const hasItems = counts.all > 0
+
+  const listGroups = [
+    ...groups.map(({ name, items }) => ({
+      key: name,
+      title: joinDetails(getGroupLabel(name), String(items.length)),
+      rows: items,
+    })),
+    { key: 'failed', title: joinDetails(t`Vaults not read`, String(failedCount)), rows: failedVaults },
+  ]
+  const categoryOptions = EXPIRY_CATEGORIES.map((value) => ({
+    value,
+    label: joinDetails(getCategoryLabel(value), String(counts[value])),
+  }))
+
+  const header = (
+    <YStack px={PAGE_MARGIN} gap="2">
+      {hasItems && (
+        <>
+          <CountTiles counts={counts} category={category} onChange={setCategory} />
+          <WeekChart weeks={weeks} />
+          <ReminderNotice />
+          <XStack>
+            <FilterChip label={t`Show`} options={categoryOptions} value={category} onChange={setCategory} />
+          </XStack>
+        </>
+      )}
+      {counts[category] === 0 && (
+        <InventoryFallback>
+          <StateView
+            icon={CalendarCheckIcon}
+            tone={failedCount === 0 && hasItems ? 'success' : 'accent'}
+            title={getEmptyTitle(hasItems ? category : 'all')}
+            message={
+              failedCount > 0
+                ? t`This leaves out the vaults below, which couldn't be read.`
+                : t`Keystow watches the secrets, keys and certificates in every vault that it can read.`
+            }
+          />
+        </InventoryFallback>
+      )}
+    </YStack>
+  )
+
+  return (
+    <TabScreen
+      title={t`Expiry`}
+      subtitle={joinDetails(coverageText, failedCount > 0 && t`${failedCount} unavailable`)}
+      actions={hasItems && <ExportButton groups={groups} />}
+      isScrollable={false}
+    >
+      <EntryList header={header} groups={listGroups} onRefresh={scope.inventory.syncAll} />
+    </TabScreen>
+  )
 }

@@ -1,0 +1,76 @@
+import { getExpirySeverity } from '@keystow/core'
+import type { ExpiryWeek } from '@keystow/core/expiry'
+import { Card, type ColorName, Text, TONES, XStack, YStack } from '@keystow/ui'
+import { t } from '@lingui/core/macro'
+import dayjs from 'dayjs'
+import type { ReactNode } from 'react'
+import { useNow } from '../../../components/hooks/useNow'
+import { SEVERITY_TONES } from '../../../components/items/ItemStatusBadge'
+import { useSettings } from '../../../stores/settings'
+
+const MAX_BAR_HEIGHT = 56
+const MIN_BAR_HEIGHT = 8
+const EMPTY_BAR_HEIGHT = 3
+/** A longer number does not fit above a bar. */
+const MAX_LABELED_COUNT = 99
+const AXIS_WEEK_OFFSETS = [0, 6, 12]
+
+function formatDay(time: dayjs.ConfigType): string {
+  return dayjs(time).format('D MMM')
+}
+
+function describeWeeks(weeks: readonly ExpiryWeek[]): string {
+  const descriptions = weeks
+    .filter(({ itemCount }) => itemCount > 0)
+    .map(({ start, itemCount }) => {
+      const day = formatDay(start)
+      return t`${itemCount} in the week from ${day}`
+    })
+  const details = descriptions.length > 0 ? descriptions.join(', ') : t`none`
+  return t`Items that expire in the next 12 weeks: ${details}`
+}
+
+/** A bar has the colour of the most urgent item in its week. */
+export function WeekChart({ weeks }: { weeks: readonly ExpiryWeek[] }): ReactNode {
+  const now = useNow()
+  const { thresholds } = useSettings()
+  const maxCount = Math.max(...weeks.map(({ itemCount }) => itemCount))
+  const totalCount = weeks.reduce((sum, { itemCount }) => sum + itemCount, 0)
+
+  function getBarColor({ earliestExpiry }: ExpiryWeek): ColorName {
+    if (earliestExpiry === null) return 'line'
+    const severity = getExpirySeverity(earliestExpiry, now, thresholds)
+    return severity ? TONES[SEVERITY_TONES[severity]].color : 'accent'
+  }
+
+  const getBarHeight = ({ itemCount }: ExpiryWeek): number =>
+    itemCount === 0 ? EMPTY_BAR_HEIGHT : Math.max(MIN_BAR_HEIGHT, (itemCount / maxCount) * MAX_BAR_HEIGHT)
+
+  return (
+    <Card accessible role="img" aria-label={describeWeeks(weeks)} px="3" py="3" gap="1.5">
+      <XStack justify="space-between" gap="2">
+        <Text variant="caption">{t`Next 12 weeks`}</Text>
+        <Text variant="captionStrong">{t`${totalCount} to renew`}</Text>
+      </XStack>
+      <XStack items="flex-end" gap="1">
+        {weeks.map((week) => (
+          <YStack key={week.start} flex={1} gap="0.5">
+            {week.itemCount > 0 && maxCount <= MAX_LABELED_COUNT && (
+              <Text variant="badge" color="secondary" align="center" maxFontSizeMultiplier={1}>
+                {week.itemCount}
+              </Text>
+            )}
+            <YStack h={getBarHeight(week)} rounded={5} backgroundColor={getBarColor(week)} />
+          </YStack>
+        ))}
+      </XStack>
+      <XStack justify="space-between" gap="2">
+        {AXIS_WEEK_OFFSETS.map((weekOffset) => (
+          <Text key={weekOffset} variant="caption">
+            {formatDay(dayjs(now).add(weekOffset, 'week'))}
+          </Text>
+        ))}
+      </XStack>
+    </Card>
+  )
+}

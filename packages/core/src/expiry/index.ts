@@ -1,0 +1,5 @@
+export * from './expiryGroups'
+export * from './expiryReport'
+export * from './formatCsv'
+export * from './reminders'
+export * from './thresholds'
