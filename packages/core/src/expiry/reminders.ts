@@ -1,4 +1,4 @@
-import dayjs from 'dayjs'
+import { DAY_MS } from '../model/expiryStatus'
 import { type ExpirySource, getExpiryIndexes } from './expiryIndex'
 import { MAX_THRESHOLD_DAYS } from './thresholds'
 
@@ -6,10 +6,15 @@ import { MAX_THRESHOLD_DAYS } from './thresholds'
 export const REMINDER_HOUR = 9
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 const MAX_REMINDER_COUNT = 60
+const MINUTE_MS = 60_000
 
-/** The enabled items that expire within a day after one `REMINDER_HOUR`. It names no item. */
+/**
+ * The enabled items that expire on one day. It names no item.
+ * A day runs from one `REMINDER_HOUR` to the next and is numbered from 1 January 1970,
+ * because conversions to local time are too slow on Hermes to make for each item and threshold.
+ */
 export interface ExpiryDay {
-  start: number
+  dayNumber: number
   itemCount: number
 }
 
@@ -20,29 +25,30 @@ export interface Reminder {
   crossings: { thresholdDays: number; itemCount: number }[]
 }
 
-/** Returns the last `REMINDER_HOUR` before `time`. */
-function getDayStart(time: number): dayjs.Dayjs {
-  const sameDay = dayjs(time).startOf('day').hour(REMINDER_HOUR)
-  return sameDay.valueOf() < time ? sameDay : sameDay.subtract(1, 'day')
+function getDayNumber(time: number): number {
+  const localTime = time - new Date(time).getTimezoneOffset() * MINUTE_MS
+  return Math.floor((localTime - REMINDER_HOUR * 60 * MINUTE_MS) / DAY_MS)
+}
+
+function getDayStart(dayNumber: number): number {
+  return new Date(1970, 0, 1 + dayNumber, REMINDER_HOUR).getTime()
 }
 
 /** Covers twice the largest possible threshold, so that the result stays usable for a year without a sync. */
 export function countExpiriesByDay(source: ExpirySource, now: number): ExpiryDay[] {
-  const horizon = dayjs(now)
-    .add(2 * MAX_THRESHOLD_DAYS, 'day')
-    .valueOf()
+  const horizon = now + 2 * MAX_THRESHOLD_DAYS * DAY_MS
   const expiryTimes = getExpiryIndexes(source).flatMap(({ dated }) =>
     dated.filter(({ enabled, expires }) => enabled && expires > now && expires <= horizon).map(({ expires }) => expires)
   )
 
   const days: ExpiryDay[] = []
-  let day = { start: 0, itemCount: 0 }
+  let day = { dayNumber: 0, itemCount: 0 }
   let dayEnd = 0
   for (const time of new Float64Array(expiryTimes).sort()) {
     if (time > dayEnd) {
-      const dayStart = getDayStart(time)
-      day = { start: dayStart.valueOf(), itemCount: 0 }
-      dayEnd = dayStart.add(1, 'day').valueOf()
+      // An item that expires exactly at `REMINDER_HOUR` belongs to the day that ends then.
+      day = { dayNumber: getDayNumber(time - 1), itemCount: 0 }
+      dayEnd = getDayStart(day.dayNumber + 1)
       days.push(day)
     }
     day.itemCount += 1
@@ -50,24 +56,19 @@ export function countExpiriesByDay(source: ExpirySource, now: number): ExpiryDay
   return days
 }
 
-function planAccountReminders(
-  accountId: string,
+function groupCrossingsByDay(
   days: readonly ExpiryDay[],
   thresholds: readonly number[]
-): Reminder[] {
-  const remindersByTime = new Map<number, Reminder>()
+): Map<number, Reminder['crossings']> {
+  const crossingsByDay = new Map<number, Reminder['crossings']>()
   for (const thresholdDays of [...thresholds].sort((first, second) => first - second)) {
-    for (const { start, itemCount } of days) {
-      // The first `REMINDER_HOUR` after the crossing, so that the Expiry tab agrees with the reminder.
-      const time = dayjs(start)
-        .subtract(thresholdDays - 1, 'day')
-        .valueOf()
-      const reminder = remindersByTime.get(time) ?? { accountId, time, crossings: [] }
-      reminder.crossings.push({ thresholdDays, itemCount })
-      remindersByTime.set(time, reminder)
+    for (const { dayNumber, itemCount } of days) {
+      // The first day that starts after the crossing, so that the Expiry tab agrees with the reminder.
+      const reminderDay = dayNumber - thresholdDays + 1
+      crossingsByDay.set(reminderDay, [...(crossingsByDay.get(reminderDay) ?? []), { thresholdDays, itemCount }])
     }
   }
-  return [...remindersByTime.values()]
+  return crossingsByDay
 }
 
 /** Returns the earliest reminders after `now`: at most one per account and day, and `MAX_REMINDER_COUNT` in all. */
@@ -76,9 +77,13 @@ export function planReminders(
   now: number,
   thresholds: readonly number[]
 ): Reminder[] {
+  const today = getDayNumber(now)
   return Object.entries(daysByAccount)
-    .flatMap(([accountId, days]) => planAccountReminders(accountId, days, thresholds))
-    .filter(({ time }) => time > now)
-    .sort((first, second) => first.time - second.time)
+    .flatMap(([accountId, days]) =>
+      [...groupCrossingsByDay(days, thresholds)].map(([dayNumber, crossings]) => ({ accountId, dayNumber, crossings }))
+    )
+    .filter(({ dayNumber }) => dayNumber > today)
+    .sort((first, second) => first.dayNumber - second.dayNumber)
     .slice(0, MAX_REMINDER_COUNT)
+    .map(({ accountId, dayNumber, crossings }) => ({ accountId, time: getDayStart(dayNumber), crossings }))
 }

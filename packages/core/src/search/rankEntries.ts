@@ -19,22 +19,33 @@ interface Rank {
 }
 
 /** Best first. An entry that has one rank also passes the test of every later one. */
-function createRanks(terms: readonly string[], parentName = ''): Rank[] {
+function createRanks(terms: readonly string[]): Rank[] {
   const phrase = terms.join(WORD_START)
   const termsByLength = [...terms].sort((first, second) => second.length - first.length)
-  const ownTerms = termsByLength.filter((term) => !parentName.includes(term))
   return [
     { column: 'names', substrings: [NAME_START + phrase + NAME_END] },
     { column: 'names', substrings: [NAME_START + phrase] },
     { column: 'names', substrings: termsByLength.map((term) => WORD_START + term) },
     { column: 'names', substrings: termsByLength },
-    { column: 'texts', substrings: ownTerms.length > 0 ? ownTerms : termsByLength },
+    { column: 'texts', substrings: termsByLength },
   ]
 }
 
-function hasRank(index: ListIndex, row: number, { column, substrings }: Rank): boolean {
-  const text = index[column].rows[row] as string
-  return substrings.every((substring) => text.includes(substring))
+/** Drops the terms that occur in `parentName` from the last rank, unless all of them do. */
+function omitParentTerms(ranks: Rank[], parentName: string): Rank[] {
+  const { column, substrings } = ranks[ranks.length - 1] as Rank
+  const ownTerms = substrings.filter((term) => !parentName.includes(term))
+  if (ownTerms.length === 0 || ownTerms.length === substrings.length) return ranks
+  return [...ranks.slice(0, -1), { column, substrings: ownTerms }]
+}
+
+function hasRank(listIndex: ListIndex, row: number, { column, substrings }: Rank): boolean {
+  const text = listIndex[column].rows[row] as string
+  // This runs for every candidate, and a loop is faster than `every` on Hermes.
+  for (let index = substrings.length - 1; index >= 0; index -= 1) {
+    if (!text.includes(substrings[index] as string)) return false
+  }
+  return true
 }
 
 /**
@@ -45,7 +56,8 @@ export function rankEntries<Entry extends Searchable>(
   lists: readonly SearchList<Entry>[],
   { terms, limit, isIncluded }: RankOptions<Entry>
 ): Entry[] {
-  const entriesByRank = createRanks(terms).map((): Entry[] => [])
+  const queryRanks = createRanks(terms)
+  const entriesByRank = queryRanks.map((): Entry[] => [])
   let lastOpenRank = entriesByRank.length - 1
   let openEntryCount = 0
 
@@ -58,16 +70,16 @@ export function rankEntries<Entry extends Searchable>(
     }
   }
 
-  for (const { entries, parentName } of lists) {
+  for (const { entries, parentName = '' } of lists) {
     if (entries.length === 0) continue
     const index = getListIndex(entries)
-    const ranks = createRanks(terms, parentName)
+    const ranks = omitParentTerms(queryRanks, parentName)
     let row = -1
     for (let openRank = ranks[lastOpenRank]; openRank; openRank = ranks[lastOpenRank]) {
       row = findRow(index[openRank.column], openRank.substrings[0] ?? '', row + 1)
       const entry = entries[row]
       if (!entry) break
-      if (isIncluded?.(entry) === false || !hasRank(index, row, openRank)) continue
+      if (!hasRank(index, row, openRank) || isIncluded?.(entry) === false) continue
       addEntry(
         entry,
         ranks.findIndex((rank) => hasRank(index, row, rank))

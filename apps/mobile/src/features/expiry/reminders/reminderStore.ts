@@ -6,7 +6,7 @@ const reminderStateSchema = z.object({
   /** The user's choice in the app. The system's permission is needed as well. */
   isEnabled: z.boolean(),
   /** Counts only, so that every account's reminders can be planned without opening its cache. */
-  daysByAccount: z.record(z.string(), z.array(z.object({ start: z.number(), itemCount: z.number() }))),
+  daysByAccount: z.record(z.string(), z.array(z.object({ dayNumber: z.number(), itemCount: z.number() }))),
 })
 
 export type ReminderState = z.infer<typeof reminderStateSchema>
