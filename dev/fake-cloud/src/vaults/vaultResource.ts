@@ -1,4 +1,4 @@
-import { getVaultUri } from '@keystow/core'
+import { getVaultUri, memoizeByOwner } from '@keystow/core'
 import { FakeHttpError } from '../http/responses'
 import type { RouteContext } from '../http/routing'
 import { type CloudState, type FakeVault, getVaultId } from '../state/cloudState'
@@ -16,13 +16,23 @@ export function getRoutedVault({ state, getParameter }: RouteContext): FakeVault
   return vault
 }
 
+/** Until `endsAt`, in epoch milliseconds, a new vault's host name is being registered. */
+export const getDnsRegistration = memoizeByOwner((_vault: FakeVault) => ({ endsAt: 0 }))
+
 export function toVaultResource(state: CloudState, vault: FakeVault): object {
+  const isRegistering = Date.now() < getDnsRegistration(vault).endsAt
+  const provisioningState = isRegistering ? 'RegisteringDns' : vault.properties.provisioningState
   return {
     id: getVaultId(vault),
     name: vault.name,
     type: 'Microsoft.KeyVault/vaults',
     location: vault.location,
     tags: vault.tags,
-    properties: { ...vault.properties, enableSoftDelete: true, vaultUri: `${getVaultUri(state.cloud, vault.name)}/` },
+    properties: {
+      ...vault.properties,
+      provisioningState,
+      enableSoftDelete: true,
+      vaultUri: `${getVaultUri(state.cloud, vault.name)}/`,
+    },
   }
 }

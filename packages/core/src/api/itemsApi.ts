@@ -1,14 +1,14 @@
 import type { AzureClient, RequestOptions } from '../http/azureClient'
 import { iteratePages } from '../http/paging'
-import { pollUntil } from '../http/polling'
 import { buildVaultRequest, encodePath } from '../http/requests'
-import { catchNotFound, isVaultError } from '../http/VaultError'
+import { catchNotFound } from '../http/VaultError'
 import {
   type DeletedItem,
   ITEM_COLLECTIONS,
   type ItemAttributes,
   type ItemKind,
   type ItemVersion,
+  isSameName,
   type VaultItem,
 } from '../model/item'
 import type { VaultAddress } from '../model/vault'
@@ -20,9 +20,9 @@ import {
   toItemVersion,
   toVaultItem,
 } from './itemSchemas'
+import { runConfirmedWrite, runPurge, runRecovery, waitForTransition } from './transitions'
 
 const PAGE_QUERY = { maxresults: '25' }
-const TRANSITION_TIMEOUT_MS = 120_000
 
 export interface ItemTarget {
   kind: ItemKind
@@ -60,37 +60,33 @@ function getDeletedItemPath({ kind, name }: ItemTarget): string {
   return encodePath`/deleted${ITEM_COLLECTIONS[kind]}/${name}`
 }
 
-/** Number of 404 answers after which a deleted item counts as missing. A deletion takes up to about 10 seconds. */
-const MAX_NOT_FOUND_ATTEMPTS = 20
-
-/** Repeats `request` while the item is between the live and the deleted state. */
-async function retryDuringTransition<T>(request: () => Promise<T>, signal: AbortSignal): Promise<T> {
-  let result!: T
-  let notFoundCount = 0
-  const attemptRequest = async (): Promise<boolean> => {
-    try {
-      result = await request()
-      return true
-    } catch (error) {
-      if (isVaultError(error, 'notFound')) notFoundCount += 1
-      if (isVaultError(error, 'notFound', 'operationInProgress') && notFoundCount < MAX_NOT_FOUND_ATTEMPTS) return false
-      throw error
-    }
-  }
-  await pollUntil(attemptRequest, { signal, timeoutMs: TRANSITION_TIMEOUT_MS })
-  return result
-}
-
-/** A role may allow a transition without allowing the read that observes it, so a 403 counts as finished. */
-function waitForTransition(isFinished: () => Promise<boolean>, signal: AbortSignal): Promise<void> {
-  const isFinishedOrForbidden = (): Promise<boolean> =>
-    isFinished().catch((error: unknown) => isVaultError(error, 'forbidden') || Promise.reject(error))
-  return pollUntil(isFinishedOrForbidden, { signal, timeoutMs: TRANSITION_TIMEOUT_MS })
-}
-
 export function createItemsApi(client: AzureClient): ItemsApi {
   const getListQuery = (kind: ItemKind): Record<string, string> =>
     kind === 'certificate' ? { ...PAGE_QUERY, includePending: 'true' } : PAGE_QUERY
+
+  async function findDeleted(
+    vault: VaultAddress,
+    item: ItemTarget,
+    options?: RequestOptions
+  ): Promise<DeletedItem | null> {
+    const request = buildVaultRequest(vault, 'GET', getDeletedItemPath(item), options)
+    const body = await catchNotFound(client.fetchJson(request, deletedItemBodySchema))
+    return body && toDeletedItem(vault, item.kind, body)
+  }
+
+  async function isLive(vault: VaultAddress, item: ItemTarget, options: RequestOptions): Promise<boolean> {
+    return (await api.findAnyVersion(vault, item, options)) !== null
+  }
+
+  /** Only the list has the current version's metadata without a secret's value. */
+  async function findLive(vault: VaultAddress, item: ItemTarget, options: RequestOptions): Promise<VaultItem | null> {
+    if (!(await isLive(vault, item, options))) return null
+    for await (const page of api.list(vault, item.kind, options)) {
+      const listedItem = page.find(({ name }) => isSameName(name, item.name))
+      if (listedItem) return listedItem
+    }
+    return null
+  }
 
   const api: ItemsApi = {
     list: (vault, kind, options) =>
@@ -121,9 +117,12 @@ export function createItemsApi(client: AzureClient): ItemsApi {
       return toItemVersion(vault, item.kind, await client.fetchJson(request, itemBodySchema))
     },
 
-    async delete(vault, item) {
-      const body = await client.fetchJson(buildVaultRequest(vault, 'DELETE', getItemPath(item)), deletedItemBodySchema)
-      return toDeletedItem(vault, item.kind, body)
+    delete(vault, item) {
+      const request = buildVaultRequest(vault, 'DELETE', getItemPath(item))
+      return runConfirmedWrite({
+        write: async () => toDeletedItem(vault, item.kind, await client.fetchJson(request, deletedItemBodySchema)),
+        findResult: () => findDeleted(vault, item),
+      })
     },
 
     listDeleted: (vault, kind, options) =>
@@ -135,16 +134,25 @@ export function createItemsApi(client: AzureClient): ItemsApi {
 
     async recover(vault, item, { signal = client.signal } = {}) {
       const request = buildVaultRequest(vault, 'POST', `${getDeletedItemPath(item)}/recover`, { signal })
-      const body = await retryDuringTransition(() => client.fetchJson(request, itemBodySchema), signal)
-      await waitForTransition(async () => (await api.findAnyVersion(vault, item, { signal })) !== null, signal)
-      return toVaultItem(vault, item.kind, body)
+      const recoveredItem = await runRecovery(
+        {
+          recover: async () => toVaultItem(vault, item.kind, await client.fetchJson(request, itemBodySchema)),
+          findLive: () => findLive(vault, item, { signal }),
+        },
+        signal
+      )
+      await waitForTransition(() => isLive(vault, item, { signal }), signal)
+      return recoveredItem
     },
 
     async purge(vault, item, { signal = client.signal } = {}) {
-      const path = getDeletedItemPath(item)
-      await retryDuringTransition(() => client.send(buildVaultRequest(vault, 'DELETE', path, { signal })), signal)
-      const readRequest = buildVaultRequest(vault, 'GET', path, { signal })
-      await waitForTransition(async () => (await catchNotFound(client.send(readRequest))) === null, signal)
+      const request = buildVaultRequest(vault, 'DELETE', getDeletedItemPath(item), { signal })
+      const isDeleted = async (): Promise<boolean> => (await findDeleted(vault, item, { signal })) !== null
+      await runPurge(
+        { purge: () => client.send(request), isDeleted, isLive: () => isLive(vault, item, { signal }) },
+        signal
+      )
+      await waitForTransition(async () => !(await isDeleted()), signal)
     },
   }
   return api

@@ -16,6 +16,7 @@ export const vaultBodySchema = z.object({
     softDeleteRetentionInDays: z.number().nullish(),
     enablePurgeProtection: z.boolean().nullish(),
     enableRbacAuthorization: z.boolean().nullish(),
+    provisioningState: z.string().nullish(),
     publicNetworkAccess: z.string().nullish(),
     networkAcls: z.object({ defaultAction: z.string().nullish() }).nullish(),
   }),

@@ -1,0 +1,58 @@
+import { catchForbidden } from '../api/transitions'
+import type { VaultApi } from '../api/vaultApi'
+import { sleep } from '../http/sleep'
+import { isVaultError } from '../http/VaultError'
+import { ITEM_KINDS } from '../model/item'
+import type { Vault, VaultAddress } from '../model/vault'
+
+const PROBE_INTERVAL_MS = 2000
+/** Ten minutes, which is how long Azure allows a role assignment to propagate. */
+const MAX_PROBE_COUNT = 300
+
+export type GrantResult =
+  | 'granted'
+  /** The user inherits roles that allow everything, so nothing was assigned. */
+  | 'inherited'
+  /** The user may not assign roles. */
+  | 'forbidden'
+
+/** Gives the creator of a new vault access to its items. */
+export async function grantCreatorAccess(
+  { vaults }: VaultApi,
+  vault: Vault,
+  assignmentId: string
+): Promise<GrantResult> {
+  // The access policy was part of the creation.
+  if (vault.permissionModel === 'accessPolicy') return 'granted'
+  const permissions = await catchForbidden(vaults.getPermissions(vault), null)
+  if (permissions?.hasItemRoles) return 'inherited'
+  const grant = vaults.grantOwnAccess(vault, assignmentId).then(() => 'granted' as const)
+  return catchForbidden(grant, 'forbidden' as const)
+}
+
+export type AccessStatus =
+  | 'ready'
+  /** The vault still refuses the user after ten minutes. */
+  | 'pending'
+  /** The vault's network rules refuse the device, so its access cannot be tested. */
+  | 'blocked'
+
+async function probeAccess({ items }: VaultApi, vault: VaultAddress, signal: AbortSignal): Promise<AccessStatus> {
+  try {
+    for (const kind of ITEM_KINDS) await items.list(vault, kind, { signal })[Symbol.asyncIterator]().next()
+    return 'ready'
+  } catch (error) {
+    if (isVaultError(error, 'forbidden')) return 'pending'
+    if (isVaultError(error, 'firewall', 'privateOnly')) return 'blocked'
+    throw error
+  }
+}
+
+/** Waits until the vault lets the user list all three kinds of item. */
+export async function waitForAccess(api: VaultApi, vault: VaultAddress, signal: AbortSignal): Promise<AccessStatus> {
+  for (let probeCount = 1; ; probeCount += 1) {
+    const status = await probeAccess(api, vault, signal)
+    if (status !== 'pending' || probeCount === MAX_PROBE_COUNT) return status
+    await sleep(PROBE_INTERVAL_MS, signal)
+  }
+}
