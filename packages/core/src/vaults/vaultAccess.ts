@@ -1,34 +1,12 @@
-import { catchForbidden } from '../api/transitions'
 import type { VaultApi } from '../api/vaultApi'
 import { sleep } from '../http/sleep'
 import { isVaultError } from '../http/VaultError'
 import { ITEM_KINDS } from '../model/item'
-import type { Vault, VaultAddress } from '../model/vault'
+import type { VaultAddress } from '../model/vault'
 
 const PROBE_INTERVAL_MS = 2000
 /** Ten minutes, which is how long Azure allows a role assignment to propagate. */
 const MAX_PROBE_COUNT = 300
-
-export type GrantResult =
-  | 'granted'
-  /** The user inherits roles that allow everything, so nothing was assigned. */
-  | 'inherited'
-  /** The user may not assign roles. */
-  | 'forbidden'
-
-/** Gives the creator of a new vault access to its items. */
-export async function grantCreatorAccess(
-  { vaults }: VaultApi,
-  vault: Vault,
-  assignmentId: string
-): Promise<GrantResult> {
-  // The access policy was part of the creation.
-  if (vault.permissionModel === 'accessPolicy') return 'granted'
-  const permissions = await catchForbidden(vaults.getPermissions(vault), null)
-  if (permissions?.hasItemRoles) return 'inherited'
-  const grant = vaults.grantOwnAccess(vault, assignmentId).then(() => 'granted' as const)
-  return catchForbidden(grant, 'forbidden' as const)
-}
 
 export type AccessStatus =
   | 'ready'

@@ -2,7 +2,7 @@ import { type ItemTarget, type KnownVault, VaultError } from '@keystow/core'
 import { MessageBox, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import type { ReactNode } from 'react'
-import { useScope } from '../../stores/useScope'
+import { useDeletionTracker } from '../../stores/deletions'
 import { describeError } from '../errors/describeError'
 import { ErrorNotice } from '../errors/ErrorViews'
 import { useAction } from '../hooks/useAction'
@@ -16,11 +16,11 @@ interface DeletedNameNoticeProps {
 /** The `deletedNameConflict` failure of a create form, with a working Recover. The form keeps its draft. */
 export function DeletedNameNotice({ vault, item, onRecovered }: DeletedNameNoticeProps): ReactNode {
   const { t } = useLingui()
-  const { api, inventory } = useScope()
+  const tracker = useDeletionTracker()
   const showToast = useToast()
   const { name } = item
   const recovery = useAction(async () => {
-    inventory.upsertItem(await api.items.recover(vault, item))
+    await tracker.runAction('recover', { ...item, vault })
     showToast({ message: t`Recovered ${name}` })
     onRecovered()
   })

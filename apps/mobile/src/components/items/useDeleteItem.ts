@@ -1,7 +1,7 @@
-import { catchNotFound, toVaultError } from '@keystow/core'
+import { toVaultError } from '@keystow/core'
 import { useConfirm, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import { useScope } from '../../stores/useScope'
+import { useDeletionTracker } from '../../stores/deletions'
 import { describeError } from '../errors/describeError'
 import { type Action, useAction } from '../hooks/useAction'
 import type { ItemScreenProps } from '../navigation/ItemRoute'
@@ -13,22 +13,23 @@ export function useDeleteItem(
   authenticate: (reason: string) => Promise<boolean>
 ): Action<[]> {
   const { t } = useLingui()
-  const { api, inventory } = useScope()
+  const tracker = useDeletionTracker()
   const confirm = useConfirm()
   const showToast = useToast()
-  const { name, vaultName } = item
+  const { kind, name, vaultName } = item
 
   function undoDeletion(): Promise<void> {
     showToast({ message: t`Recovering ${name}…` })
-    return api.items.recover(vault, item).then(
-      (recoveredItem) => {
-        inventory.upsertItem(recoveredItem)
-        showToast({ message: t`Recovered ${name}` })
-      },
-      (error: unknown) => {
-        const { title } = describeError(toVaultError(error))
+    return tracker.runAction('recover', { kind, name, vault }).then(
+      () => showToast({ message: t`Recovered ${name}` }),
+      (cause: unknown) => {
+        const error = toVaultError(cause)
+        if (error.kind === 'cancelled') return
+        const { title } = describeError(error)
         showToast({
-          message: t`Couldn't recover ${name}. ${title}.`,
+          message: error.details.isOutcomeUnknown
+            ? t`${name} may or may not be recovered. ${title}.`
+            : t`Couldn't recover ${name}. ${title}.`,
           isError: true,
           action: { label: t`Try again`, onPress: undoDeletion },
         })
@@ -45,9 +46,7 @@ export function useDeleteItem(
     })
     if (!isConfirmed || !(await authenticate(t`Delete ${name}`))) return
 
-    // A 404 means that an earlier attempt, or someone else, has deleted it.
-    await catchNotFound(api.items.delete(vault, item))
-    inventory.removeItem(item)
+    await tracker.deleteItem(vault, item)
     goBack()
     showToast({ message: t`Deleted ${name}`, action: { label: t`Undo`, onPress: undoDeletion } })
   })

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { DeletedVaultsScreen } from '../../features/deleted/DeletedVaultsScreen'
+
+export default function DeletedVaultsRoute(): ReactNode {
+  return <DeletedVaultsScreen />
+}

@@ -1,0 +1,76 @@
+import type { DeletedEntry, DeletedRow } from '@keystow/core/vaults'
+import { ButtonRow, Icon, ListRow, MIN_TOUCH_SIZE, Spinner, Text, useAnnouncement, XStack, YStack } from '@keystow/ui'
+import { t } from '@lingui/core/macro'
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check'
+import VaultIcon from 'lucide-react-native/icons/vault'
+import type { ReactNode } from 'react'
+import { ErrorNotice } from '../../../components/errors/ErrorViews'
+import { formatAge, formatDate } from '../../../components/format/dates'
+import { joinDetails } from '../../../components/format/labels'
+import { formatRegion } from '../../../components/format/regions'
+import { useNow } from '../../../components/hooks/useNow'
+import { ITEM_APPEARANCE } from '../../../components/items/itemAppearance'
+import { WriteButton } from '../../../components/navigation/FormScreen'
+import type { DeletionActions } from '../useDeletionActions'
+
+function getSubtitle(entry: DeletedEntry, now: number): string {
+  const age = entry.deletedAt !== null && formatAge(entry.deletedAt, now)
+  return joinDetails(age && t`Deleted ${age}`, entry.kind === 'vault' && formatRegion(entry.location))
+}
+
+function RunningStatus({ message }: { message: string }): ReactNode {
+  useAnnouncement(message)
+  return (
+    <XStack role="status" minH={MIN_TOUCH_SIZE} gap="2" justify="center">
+      <Spinner color="accent" />
+      <Text variant="strong" color="accent">
+        {message}
+      </Text>
+    </XStack>
+  )
+}
+
+export function DeletedEntryRow({
+  row: { entry, progress },
+  actions,
+}: {
+  row: DeletedRow
+  actions: DeletionActions
+}): ReactNode {
+  const now = useNow()
+  const appearance = entry.kind === 'vault' ? { icon: VaultIcon } : ITEM_APPEARANCE[entry.kind]
+  const purgeDate = entry.scheduledPurgeAt !== null && formatDate(entry.scheduledPurgeAt)
+
+  return (
+    <YStack role="group" aria-label={entry.name}>
+      <ListRow {...appearance} title={entry.name} subtitle={getSubtitle(entry, now)}>
+        {purgeDate && <Text variant="caption">{t`Will be purged on ${purgeDate}`}</Text>}
+      </ListRow>
+      <YStack px="3.5" pb="3.5" gap="2">
+        {progress.status === 'failed' && (
+          <ErrorNotice error={progress.error} onRetry={() => actions.retry(progress.action, entry)} />
+        )}
+        {progress.status === 'running' ? (
+          <RunningStatus message={progress.action === 'purge' ? t`Purging…` : t`Recovering…`} />
+        ) : (
+          <ButtonRow>
+            <WriteButton
+              isCompact
+              variant="danger"
+              label={t`Purge`}
+              isDisabled={!entry.isPurgeable}
+              onPress={() => actions.purge(entry)}
+            />
+            <WriteButton isCompact variant="secondary" label={t`Recover`} onPress={() => actions.recover(entry)} />
+          </ButtonRow>
+        )}
+        {!entry.isPurgeable && (
+          <XStack gap="1.5">
+            <Icon icon={ShieldCheckIcon} size={16} color="secondary" />
+            <Text variant="caption">{t`Purge protection keeps it until that date.`}</Text>
+          </XStack>
+        )}
+      </YStack>
+    </YStack>
+  )
+}
