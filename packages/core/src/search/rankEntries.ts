@@ -18,7 +18,7 @@ interface Rank {
   substrings: string[]
 }
 
-/** Best first. An entry that has one rank also passes the test of every later one. */
+/** Best first. A match that has one rank also passes the test of every later one. */
 function createRanks(terms: readonly string[]): Rank[] {
   const phrase = terms.join(WORD_START)
   const termsByLength = [...terms].sort((first, second) => second.length - first.length)
@@ -80,10 +80,9 @@ export function rankEntries<Entry extends Searchable>(
       const entry = entries[row]
       if (!entry) break
       if (!hasRank(index, row, openRank) || isIncluded?.(entry) === false) continue
-      addEntry(
-        entry,
-        ranks.findIndex((rank) => hasRank(index, row, rank))
-      )
+      const passedRanks = ranks.map((rank) => hasRank(index, row, rank))
+      // A term that starts with a hyphen can match the marker before a name, which the last rank's column lacks.
+      if (passedRanks[ranks.length - 1]) addEntry(entry, passedRanks.indexOf(true))
     }
   }
   return entriesByRank.flat().slice(0, limit)
