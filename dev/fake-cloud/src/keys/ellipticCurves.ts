@@ -1,7 +1,9 @@
 import type { ECDSA } from '@noble/curves/abstract/weierstrass.js'
 import { p256, p384, p521 } from '@noble/curves/nist.js'
 import { secp256k1 } from '@noble/curves/secp256k1.js'
+import { base64urlnopad } from '@scure/base'
 import { FakeHttpError } from '../http/responses'
+import type { PrivateJwk } from './keyContent'
 
 interface EllipticCurve {
   ecdsa: ECDSA
@@ -19,4 +21,24 @@ export function getEllipticCurve(name: string | undefined): EllipticCurve {
   const curve = CURVES.get(name)
   if (!curve) throw new FakeHttpError(400, 'BadParameter', `Unsupported curve: ${name}.`)
   return curve
+}
+
+/** Azure takes a digest, and accepts a signature with either form of `s`. */
+const SIGNATURE_OPTIONS = { prehash: false, lowS: false }
+
+function getEcdsa({ crv }: PrivateJwk, algorithm: string): ECDSA {
+  const curve = getEllipticCurve(crv)
+  if (curve.algorithm !== algorithm) throw new RangeError(`Curve ${crv} does not support algorithm ${algorithm}`)
+  return curve.ecdsa
+}
+
+/** Returns the raw `r‖s` form. */
+export function signWithEc(jwk: PrivateJwk, algorithm: string, digest: Uint8Array): Uint8Array {
+  return getEcdsa(jwk, algorithm).sign(digest, base64urlnopad.decode(jwk.d ?? ''), SIGNATURE_OPTIONS)
+}
+
+export function verifyWithEc(jwk: PrivateJwk, algorithm: string, digest: Uint8Array, signature: Uint8Array): boolean {
+  const { x = '', y = '' } = jwk
+  const publicKey = Uint8Array.of(4, ...base64urlnopad.decode(x), ...base64urlnopad.decode(y))
+  return getEcdsa(jwk, algorithm).verify(signature, digest, publicKey, SIGNATURE_OPTIONS)
 }
