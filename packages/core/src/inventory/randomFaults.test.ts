@@ -11,8 +11,8 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 /** Gives each kind of fault to 5% of the requests. */
-function addRandomFaults(cloud, seed) {
-  const samples = fc.sample(fc.noBias(fc.nat(19)), { seed, numRuns: 4000 })
+async function addRandomFaults(cloud, seed) {
+  const samples = await fc.sample(fc.noBias(fc.nat(19)), { seed, numRuns: 4000 })
   const isChosen = (request) => !isTokenRequest(request) && samples.pop() === 0
   for (const type of ['unauthorized', 'throttled', 'timeout']) cloud.faults.add({ type, matches: isChosen })
   cloud.faults.add({ type: 'emptyPage', matches: (request) => isVaultRequest(request) && isChosen(request) })
@@ -33,7 +33,7 @@ test.each([1, 2, 3, 4, 5])(
   "with random 401s, 429s, timeouts and empty pages, syncing ends with exactly the fake's inventory (seed %i)",
   async (seed) => {
     const { cloud, inventory, getState } = createEstate(SECRET_COUNTS)
-    addRandomFaults(cloud, seed)
+    await addRandomFaults(cloud, seed)
 
     // A first page that times out is reported to the user, and is repeated by the next sync.
     for (let count = 0; count < MAX_SYNC_COUNT; count += 1) await settle(inventory.syncStale())
