@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: variant.identifier,
+    buildNumber: '1',
     supportsTablet: true,
     infoPlist: {
       // Cleartext is allowed only for the assistant's model server on the local network.
@@ -32,6 +33,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: variant.identifier,
+    versionCode: 1,
     allowBackup: false,
     // Expo's template and libraries add these. The system picker and the share sheet need no storage permission.
     blockedPermissions: [
@@ -50,6 +52,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-background-task',
+    './plugins/withoutBackgroundFetch',
     [
       'expo-notifications',
       { enableRemoteNotifications: false, icon: './assets/notification-icon.png', color: '#1558D6' },

@@ -45,5 +45,6 @@ export default defineConfig({
     // Visits every screen and state like the screenshot projects, and runs axe in place of the capture.
     { name: 'accessibility', testDir: './screens', use: { viewport: PHONE } },
     ...screenshotProjects,
+    { name: 'screenshots-large-text', testDir: './screens', use: { viewport: PHONE, fontScale: 2 } },
   ],
 })

@@ -4,10 +4,15 @@ import type { ReactNode } from 'react'
 import { TextInput } from 'react-native'
 import { createPreviewEnvironment } from './src/createPreviewEnvironment'
 import { DeveloperPanel } from './src/DeveloperPanel'
+import { emulateFontScale } from './src/emulateFontScale'
 import { TestLoginDialog } from './src/TestLoginDialog'
 
 // The bottom sheet's text input calls this method, which react-native-web has under its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() })
+
+// Run `sessionStorage.fontScale = 2` in the browser's console and reload to see large text.
+const fontScale = Number(sessionStorage.getItem('fontScale'))
+if (fontScale > 1) emulateFontScale(fontScale)
 
 const environment = createPreviewEnvironment()
 

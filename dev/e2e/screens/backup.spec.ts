@@ -34,7 +34,7 @@ test('backup and restore', async ({ app, page }) => {
   await app.capture('backup-complete')
   const [download] = await Promise.all([page.waitForEvent('download'), app.press('Save file')])
 
-  await app.open('/vaults/kv-identity-dev/restore')
+  await app.open('/vaults/kv-sandbox-dev/restore')
   await expect(app.getText('Choose a backup file')).toBeVisible()
   await app.capture('restore')
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose file')])

@@ -85,7 +85,10 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  app: async ({ page, origin }, provide, testInfo) => {
+  fontScale: [1, { option: true }],
+
+  app: async ({ page, origin, fontScale }, provide, testInfo) => {
+    await page.addInitScript((scale) => sessionStorage.setItem('fontScale', scale), fontScale)
     const pageErrors = []
     page.on('pageerror', (error) => pageErrors.push(error.stack))
     page.on('console', (message) => message.type() === 'error' && pageErrors.push(message.text()))

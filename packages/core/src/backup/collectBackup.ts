@@ -63,5 +63,6 @@ export async function collectBackup(
   await runBatch(itemLists.flat(), BACKUP_CONCURRENCY, options, backUpItem)
   if (signal.aborted) throw new VaultError('cancelled')
   if (byteCount > MAX_BACKUP_FILE_BYTES) throw new BackupFileError('tooLarge')
-  return { entries, failures }
+  // The responses arrive in any order.
+  return { entries: entries.sort((first, second) => (first.name < second.name ? -1 : 1)), failures }
 }

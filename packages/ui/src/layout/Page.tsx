@@ -60,6 +60,8 @@ export function Page({ header, footer, isScrollable = true, onRefresh, children 
       <YStack style={contentColumnStyle}>{header}</YStack>
       {isScrollable ? (
         <KeyboardAwareScrollView
+          // Lets a hardware keyboard scroll content that has no control.
+          tabIndex={0}
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl && <RefreshControl {...refreshControl} />}

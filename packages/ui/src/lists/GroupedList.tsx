@@ -95,6 +95,8 @@ export function GroupedList<Row>({
       ListFooterComponent={<View style={[styles.margins, { paddingBottom: insets.bottom + 8 }]}>{footer}</View>}
       // Otherwise the list scrolls to keep a row in view while a filter or a sync inserts rows above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      // Lets a hardware keyboard scroll rows that are not controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...refreshControl}
