@@ -1,4 +1,6 @@
 import type { WebCrypto } from '../platform'
+import type { KeyFileFormat } from './certificateSchemas'
+import type { ImportPayload } from './certificatesApi'
 import { type BinaryString, decodeBase64, encodeBase64, toBinaryString, toBytes } from './formats/bytes'
 import { buildChain, type CertificateChain } from './formats/chain'
 import type { CryptoTask } from './formats/cryptoTask'
@@ -21,8 +23,6 @@ const EXPORT_ITERATIONS = { pfx: 10_000, pem: 600_000 }
 /** The password of an upload is random, so iterations add nothing. */
 const UPLOAD_ITERATIONS = 100
 
-export type KeyFileFormat = 'pfx' | 'pem'
-
 /** It holds a private key, so it stays in component state. */
 export interface CertificateWithKey {
   format: KeyFileFormat
@@ -30,12 +30,6 @@ export interface CertificateWithKey {
   privateKey: PrivateKey
   /** The file's other certificates, which are not part of the chain. */
   unrelatedCount: number
-}
-
-export interface ImportPayload {
-  format: KeyFileFormat
-  value: string
-  password?: string
 }
 
 function toFileContent(bytes: Uint8Array): BinaryString {

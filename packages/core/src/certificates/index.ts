@@ -1,6 +1,24 @@
+export * from './alternativeNames'
 export * from './certificateFiles'
+export {
+  type CertificateOperation,
+  type CertificatePolicy,
+  CONTENT_TYPES,
+  type KeyFileFormat,
+} from './certificateSchemas'
+export type { Certificate } from './certificatesApi'
+export * from './certificateWrites'
+export type { Contact } from './contactsApi'
 export type { CertificateChain } from './formats/chain'
 export type { FileProblem, FileResult } from './formats/fileProblem'
 export { getModulusBitCount, type PublicKey } from './formats/publicKey'
 export { getThumbprint, type X509Certificate } from './formats/x509'
+export {
+  ISSUER_PROVIDERS,
+  type Issuer,
+  type IssuerAdministrator,
+  type IssuerInput,
+  type IssuerSummary,
+} from './issuersApi'
+export * from './policySettings'
 export * from './subject'
