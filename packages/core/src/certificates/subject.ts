@@ -1,3 +1,5 @@
+import { MAX_ITEM_NAME_LENGTH } from '../model/validation'
+
 /** The first name of each OID is the one that is displayed. `S` and `E` are the spellings of Azure and Windows. */
 const ATTRIBUTE_TYPES: readonly (readonly [name: string, oid: string])[] = [
   ['CN', '2.5.4.3'],
@@ -58,7 +60,7 @@ export function formatDistinguishedName(attributes: readonly NameAttribute[]): s
   return attributes.map(formatAttribute).join(',')
 }
 
-export function findAttributeValue(distinguishedName: string, type: 'CN' | 'O'): string | undefined {
+function findAttributeValue(distinguishedName: string, type: 'CN' | 'O'): string | undefined {
   const oid = findAttributeOid(type)
   return parseDistinguishedName(distinguishedName)?.find((attribute) => attribute.oid === oid)?.value
 }
@@ -73,4 +75,14 @@ export function normalizeSubject(text: string): string {
   const subject = text.trim()
   if (subject.includes('=')) return subject
   return /[,;+]/.test(subject) ? `CN="${subject}"` : `CN=${subject}`
+}
+
+/** Turns `CN=*.example.com` into `wildcard-example-com`. */
+export function suggestItemName(subject: string): string {
+  const words =
+    getDisplayName(subject)
+      .toLowerCase()
+      .replace('*', 'wildcard')
+      .match(/[a-z0-9]+/g) ?? []
+  return words.join('-').slice(0, MAX_ITEM_NAME_LENGTH)
 }
