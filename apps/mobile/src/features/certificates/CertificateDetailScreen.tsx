@@ -135,8 +135,8 @@ export function CertificateDetailScreen({ vault, item }: ItemScreenProps): React
         </>
       )}
       {details && <ManageSection item={item} details={details} />}
-      <ItemDetailsSection item={item} />
-      {isIssued && <VersionsRow vault={vault} item={item} />}
+      {isIssued && <ItemDetailsSection item={item} />}
+      <VersionsRow vault={vault} item={item} />
     </ItemDetailScreen>
   )
 }

@@ -20,6 +20,11 @@ function formatSubject(distinguishedName: string): string {
   return distinguishedName.replace(/([^\\]),/g, '$1, ').replaceAll('\\', '')
 }
 
+/** Groups of four are easier to compare, and let the line wrap. */
+function groupDigits(hex: string): string {
+  return hex.replace(/.{4}(?=.)/g, '$& ')
+}
+
 export function IssuedCard({ x509 }: { x509: X509Certificate }): ReactNode {
   const { subject, alternativeNames, publicKey } = x509
   const title = subject ? getDisplayName(subject) : (alternativeNames[0] ?? t`No subject`)
@@ -58,10 +63,10 @@ export function CertificateRows({ x509 }: { x509: X509Certificate }): ReactNode 
       <InfoRow label={t`Issuer`}>{issuer === subject ? t`Self-signed` : formatSubject(issuer)}</InfoRow>
       <InfoRow label={t`Key`}>{formatPublicKey(publicKey)}</InfoRow>
       <InfoRow label={t`Thumbprint (SHA-1)`} isMonospace action={renderCopyButton(t`Copy thumbprint`, thumbprint)}>
-        {thumbprint}
+        {groupDigits(thumbprint)}
       </InfoRow>
       <InfoRow label={t`Serial number`} isMonospace action={renderCopyButton(t`Copy serial number`, serialNumber)}>
-        {serialNumber}
+        {groupDigits(serialNumber)}
       </InfoRow>
     </RowGroup>
   )

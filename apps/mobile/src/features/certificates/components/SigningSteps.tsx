@@ -1,5 +1,5 @@
 import { formatSigningRequest } from '@keystow/core/certificates'
-import { Button, ButtonRow, Card, Section, Text } from '@keystow/ui'
+import { Button, ButtonRow, Card, Section, Text, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import CopyIcon from 'lucide-react-native/icons/copy'
 import ShareIcon from 'lucide-react-native/icons/share-2'
@@ -20,9 +20,13 @@ export function SigningSteps({ name, signingRequest }: { name: string; signingRe
     <>
       <Section title={t`1. Send the signing request`} note={t`It holds no secret. The private key stays in the vault.`}>
         <Card p="3.5" gap="3.5" backgroundColor="panel" borderColor="panel">
-          <Text variant="mono" color="panelSecondary" numberOfLines={PREVIEW_LINE_COUNT} aria-hidden>
-            {pem}
-          </Text>
+          <YStack aria-hidden>
+            {pem.split('\n', PREVIEW_LINE_COUNT).map((line) => (
+              <Text key={line} variant="mono" color="panelSecondary" numberOfLines={1}>
+                {line}
+              </Text>
+            ))}
+          </YStack>
           <ButtonRow>
             <Button
               isCompact

@@ -9,6 +9,7 @@ import { SEVERITY_TONES, useExpirySeverity } from '../../../components/items/Ite
 
 /** `useNow` advances once a minute, so it can be behind a certificate that was issued a moment ago. */
 const CLOCK_TOLERANCE_MS = 120_000
+const MIN_VISIBLE_FRACTION = 0.02
 
 interface ValidityBarProps {
   notBefore: number
@@ -21,6 +22,7 @@ export function ValidityBar({ notBefore, notAfter }: ValidityBarProps): ReactNod
   const isEarly = now + CLOCK_TOLERANCE_MS < notBefore
   const restingTone = isEarly ? 'warning' : 'success'
   const tone = severity ? SEVERITY_TONES[severity] : restingTone
+  const usedFraction = (now - notBefore) / Math.max(notAfter - notBefore, 1)
   const { color } = TONES[tone]
 
   function describeValidity(): string {
@@ -38,7 +40,7 @@ export function ValidityBar({ notBefore, notAfter }: ValidityBarProps): ReactNod
           {describeValidity()}
         </Text>
       </XStack>
-      <ProgressBar value={(now - notBefore) / Math.max(notAfter - notBefore, 1)} label={t`Lifetime used`} tone={tone} />
+      <ProgressBar value={Math.max(usedFraction, MIN_VISIBLE_FRACTION)} label={t`Lifetime used`} tone={tone} />
       <XStack justify="space-between" gap="3">
         <Text variant="caption">{formatDate(notBefore)}</Text>
         <Text variant="caption">{formatDate(notAfter)}</Text>
