@@ -1,20 +1,12 @@
-import { getResourceIdSegment } from '@keystow/core'
-import { createManagementPage } from '../http/paging'
-import { defineManagementRoute, type ManagementRoute } from '../http/routing'
-import { getNetworkState } from './networkState'
+import type { ManagementRoute } from '../http/routing'
+import { connectionRoutes } from './connectionRoutes'
+import { dnsRoutes } from './dnsRoutes'
+import { endpointRoutes } from './endpointRoutes'
+import { virtualNetworkRoutes } from './virtualNetworkRoutes'
 
 export const networkRoutes: ManagementRoute[] = [
-  defineManagementRoute(
-    'GET',
-    '/subscriptions/:subscriptionId/providers/Microsoft.Network/virtualNetworks',
-    'read',
-    ({ state, request, getParameter }) =>
-      createManagementPage(
-        request.url,
-        [...getNetworkState(state).virtualNetworks.values()].filter(
-          ({ id }) => getResourceIdSegment(id, 'subscriptions') === getParameter('subscriptionId')
-        ),
-        (network) => network
-      )
-  ),
+  ...virtualNetworkRoutes,
+  ...connectionRoutes,
+  ...endpointRoutes,
+  ...dnsRoutes,
 ]

@@ -1,9 +1,8 @@
 import { z } from 'zod'
 import type { AzureClient, RequestOptions } from '../http/azureClient'
-import { collectPages, iteratePages } from '../http/paging'
-import { runLongOperation } from '../http/polling'
-import { API_VERSIONS, buildManagementRequest, encodePath } from '../http/requests'
+import { API_VERSIONS, encodePath } from '../http/requests'
 import type { Subscription } from '../model/vault'
+import { createResourceClient, getPreconditionHeaders } from './resourceClient'
 import type { ResourceReference } from './resourceId'
 
 const VAULT_SERVICE = 'Microsoft.KeyVault'
@@ -76,13 +75,12 @@ const wholeSubnetSchema = z.object({
 })
 
 export function createVirtualNetworksApi(client: AzureClient): VirtualNetworksApi {
-  const apiVersion = API_VERSIONS.network
+  const resources = createResourceClient(client, API_VERSIONS.network)
 
   return {
     async listVirtualNetworks({ id: subscriptionId, tenantId }, options) {
       const path = encodePath`/subscriptions/${subscriptionId}/providers/Microsoft.Network/virtualNetworks`
-      const request = buildManagementRequest(client, 'GET', path, { tenantId, apiVersion, ...options })
-      const bodies = await collectPages(iteratePages(client, request, virtualNetworkSchema))
+      const bodies = await resources.list({ id: path, tenantId }, virtualNetworkSchema, options)
       return bodies.map(({ properties, ...network }) => ({
         ...network,
         tenantId,
@@ -91,13 +89,12 @@ export function createVirtualNetworksApi(client: AzureClient): VirtualNetworksAp
       }))
     },
 
-    async addVaultServiceEndpoint({ id, tenantId }) {
-      const request = buildManagementRequest(client, 'GET', id, { tenantId, apiVersion })
-      const { etag, properties } = await client.fetchJson(request, wholeSubnetSchema)
+    async addVaultServiceEndpoint(subnet) {
+      const { etag, properties } = await resources.get(subnet, wholeSubnetSchema)
       if (includesVaultService(properties.serviceEndpoints)) return
       const serviceEndpoints = [...(properties.serviceEndpoints ?? []), { service: VAULT_SERVICE }]
       const body = { properties: { ...properties, serviceEndpoints } }
-      await runLongOperation(client, { ...request, method: 'PUT', headers: { 'If-Match': etag }, body })
+      await resources.write('PUT', subnet, { headers: getPreconditionHeaders(etag), body })
     },
   }
 }

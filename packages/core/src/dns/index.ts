@@ -1,0 +1,5 @@
+export * from './dnsModel'
+export * from './dnsWrites'
+export * from './recordFields'
+export * from './recordSetDraft'
+export * from './recordSetList'
