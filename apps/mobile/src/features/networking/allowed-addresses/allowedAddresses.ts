@@ -1,0 +1,46 @@
+import { createPersistedStore, memoizeByOwner, type PersistedStore } from '@keystow/core'
+import { z } from 'zod'
+import { useStore } from 'zustand'
+import type { AccountScope } from '../../../stores/accountScope'
+import { useScope } from '../../../stores/useScope'
+
+const allowedAddressSchema = z.object({
+  vault: z.object({ id: z.string(), tenantId: z.string(), name: z.string() }),
+  address: z.string(),
+  addedAt: z.number(),
+})
+
+/** An IP rule that "Allow my IP" added on this device. */
+export type AllowedAddress = z.infer<typeof allowedAddressSchema>
+
+const getAllowedAddressStore = memoizeByOwner(
+  ({ storage }: AccountScope): PersistedStore<AllowedAddress[]> =>
+    createPersistedStore({
+      storage,
+      key: 'allowedAddresses',
+      version: 1,
+      schema: z.array(allowedAddressSchema),
+      initialState: [],
+    })
+)
+
+export function useAllowedAddresses(): AllowedAddress[] {
+  return useStore(getAllowedAddressStore(useScope()).store)
+}
+
+export function rememberAllowedAddress(scope: AccountScope, entry: AllowedAddress): Promise<void> {
+  return getAllowedAddressStore(scope).update((entries) => [
+    ...entries.filter(({ vault, address }) => vault.name !== entry.vault.name || address !== entry.address),
+    allowedAddressSchema.parse(entry),
+  ])
+}
+
+export function forgetAllowedAddresses(
+  scope: AccountScope,
+  vaultName: string,
+  isRemoved: (address: string) => boolean
+): Promise<void> {
+  return getAllowedAddressStore(scope).update((entries) =>
+    entries.filter(({ vault, address }) => vault.name !== vaultName || !isRemoved(address))
+  )
+}

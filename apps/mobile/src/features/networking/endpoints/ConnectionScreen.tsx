@@ -1,0 +1,175 @@
+import { encodePath, type Vault } from '@keystow/core'
+import {
+  type ConnectionDecision,
+  type EndpointConnection,
+  getChildReference,
+  getResourceGroupAddress,
+} from '@keystow/core/network'
+import { IconButton, InfoRow, RowGroup, TextField, useConfirm, useToast } from '@keystow/ui'
+import { t } from '@lingui/core/macro'
+import { useLocalSearchParams } from 'expo-router'
+import TrashIcon from 'lucide-react-native/icons/trash'
+import { type ReactNode, useState } from 'react'
+import { ActionNotice, RequestFallback } from '../../../components/errors/ErrorViews'
+import { useAction } from '../../../components/hooks/useAction'
+import { useRequest } from '../../../components/hooks/useRequest'
+import { WriteButton } from '../../../components/navigation/FormScreen'
+import { Screen } from '../../../components/navigation/Screen'
+import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard'
+import { useIsOffline, useScope } from '../../../stores/useScope'
+import { useTenantSubscriptions } from '../useTenantSubscriptions'
+import { ConnectionStatusBadge, getEndpointName } from './ConnectionRow'
+import { EndpointDnsSection } from './EndpointDnsSection'
+
+/** Azure limits a request's message to this length, so the answer keeps to it too. */
+const MAX_REASON_LENGTH = 140
+
+type ConnectionChange = ConnectionDecision['status'] | 'Removed'
+
+interface ConnectionProps {
+  vault: Vault
+  connection: EndpointConnection
+}
+
+function ConnectionDetails({ vault, connection }: ConnectionProps): ReactNode {
+  const { getSubscriptionName } = useTenantSubscriptions(vault)
+  const { endpointId, tenantId, status, description } = connection
+  const group = endpointId ? getResourceGroupAddress({ id: endpointId, tenantId }) : null
+  const subscriptionName = group && getSubscriptionName(group.subscriptionId)
+  return (
+    <RowGroup>
+      <InfoRow label={t`Status`}>
+        <ConnectionStatusBadge status={status} />
+      </InfoRow>
+      {description !== '' && (
+        <InfoRow label={status === 'Pending' ? t`Request` : t`Reason given`}>{description}</InfoRow>
+      )}
+      {group && (
+        <InfoRow
+          label={subscriptionName ? t`Subscription` : t`Subscription (not one of yours)`}
+          isMonospace={!subscriptionName}
+        >
+          {subscriptionName ?? group.subscriptionId}
+        </InfoRow>
+      )}
+      {group && <InfoRow label={t`Resource group`}>{group.resourceGroup}</InfoRow>}
+    </RowGroup>
+  )
+}
+
+function ConnectionEditor({ vault, connection }: ConnectionProps): ReactNode {
+  const { api } = useScope()
+  const isOffline = useIsOffline()
+  const confirm = useConfirm()
+  const showToast = useToast()
+  const [reason, setReason] = useState('')
+  const [lastChange, setLastChange] = useState<ConnectionChange | null>(null)
+  const leaveScreen = useDiscardGuard(reason !== '')
+  const name = getEndpointName(connection)
+  const vaultName = vault.name
+  const description = reason.trim()
+  const canApprove = connection.status === 'Pending' || connection.status === 'Rejected'
+  const canReject = connection.status === 'Pending' || connection.status === 'Approved'
+
+  const save = useAction(async (change: ConnectionChange) => {
+    setLastChange(change)
+    if (change === 'Removed') await api.network.deleteConnection(connection)
+    else await api.network.decideConnection(connection, { status: change, description })
+    const messages = { Approved: t`Approved ${name}`, Rejected: t`Rejected ${name}`, Removed: t`Removed ${name}` }
+    showToast({ message: messages[change] })
+    leaveScreen()
+  })
+
+  async function rejectConnection(): Promise<void> {
+    if (description === '') return setLastChange('Rejected')
+    const isConfirmed =
+      connection.status === 'Pending' ||
+      (await confirm({
+        title: t`Reject ${name}?`,
+        message: t`Apps that reach ${vaultName} through this endpoint will stop working.`,
+        confirmLabel: t`Reject`,
+        isDestructive: true,
+      }))
+    if (isConfirmed) await save.run('Rejected')
+  }
+
+  async function removeConnection(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t`Remove ${name}?`,
+      message: t`The endpoint is disconnected from ${vaultName} for good. It stays in its resource group until its owner deletes it.`,
+      confirmLabel: t`Remove`,
+      isDestructive: true,
+    })
+    if (isConfirmed) await save.run('Removed')
+  }
+
+  const getButtonState = (change: ConnectionChange): { isLoading: boolean; isDisabled: boolean } => ({
+    isLoading: save.isPending && lastChange === change,
+    isDisabled: save.isPending && lastChange !== change,
+  })
+  const buttons = [
+    canReject && (
+      <WriteButton
+        key="reject"
+        variant="danger"
+        label={t`Reject`}
+        {...getButtonState('Rejected')}
+        onPress={rejectConnection}
+      />
+    ),
+    canApprove && (
+      <WriteButton
+        key="approve"
+        label={t`Approve`}
+        {...getButtonState('Approved')}
+        onPress={() => save.run('Approved')}
+      />
+    ),
+  ].filter(Boolean)
+
+  return (
+    <Screen
+      title={name}
+      subtitle={t`Private endpoint of ${vaultName}`}
+      actions={
+        <IconButton
+          icon={TrashIcon}
+          label={t`Remove connection`}
+          isDisabled={isOffline || save.isPending}
+          onPress={removeConnection}
+        />
+      }
+      accessory={<ActionNotice action={save} />}
+      footer={buttons.length > 0 && buttons}
+    >
+      <ConnectionDetails vault={vault} connection={connection} />
+      {connection.status === 'Approved' && <EndpointDnsSection vault={vault} connection={connection} />}
+      {buttons.length > 0 && (
+        <TextField
+          label={t`Reason`}
+          hint={t`The endpoint's owner sees it.`}
+          error={lastChange === 'Rejected' && description === '' ? t`Say why you reject it.` : undefined}
+          counter={`${reason.length} / ${MAX_REASON_LENGTH}`}
+          maxLength={MAX_REASON_LENGTH}
+          autoCapitalize="sentences"
+          autoCorrect
+          value={reason}
+          onChangeText={setReason}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export function ConnectionScreen({ vault }: { vault: Vault }): ReactNode {
+  const { api } = useScope()
+  const name = useLocalSearchParams<{ connection: string }>().connection
+  const reference = getChildReference(vault, encodePath`/privateEndpointConnections/${name}`)
+  const request = useRequest(reference.id, (signal) => api.network.getConnection(reference, { signal }))
+  if (request.data) return <ConnectionEditor vault={vault} connection={request.data} />
+  return (
+    <Screen title={name}>
+      <RequestFallback request={request} rowCount={3} />
+    </Screen>
+  )
+}
