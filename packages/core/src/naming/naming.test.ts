@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { abbreviateLocation, isValidResourceName, parseNameParts, RESOURCE_PREFIXES, suggestNames } from '.'
 
 const BILLING = { workload: 'Billing', environment: 'Production', location: 'westeurope' }
