@@ -15,8 +15,12 @@ export function decodeBase64(base64: Base64Codec, text: string): Uint8Array<Arra
   return base64.decode(standardDigits.padEnd(Math.ceil(digits.length / 4) * 4, '='))
 }
 
+export function toBase64Url(standardBase64: string): string {
+  return standardBase64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '')
+}
+
 export function encodeBase64Url(base64: Base64Codec, bytes: Uint8Array): string {
-  return base64.encode(bytes).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '')
+  return toBase64Url(base64.encode(bytes))
 }
 
 /** Returns null when `text` is not valid in `encoding`. */

@@ -20,6 +20,8 @@ function parseJson(text: string): unknown {
 function repairJson(text: string): string {
   const objects = text
     .slice(text.indexOf('{'), text.lastIndexOf('}') + 1)
+    // Windows PowerShell writes UTF-16, whose ASCII characters each come with a zero byte.
+    .replaceAll('\0', '')
     .replace(/[\s\u00ad\u200b-\u200f\u2060]+/g, '')
     .replace(/[“”„«»‘’']/g, '"')
     .replaceAll('—', '--')

@@ -35,6 +35,8 @@ describe('accepted input', () => {
     ['single quotes', RSA_TEXT.replaceAll('"', "'")],
     ['wrapped lines', RSA_TEXT.replace(/.{72}/g, '$&\r\n')],
     ['a byte order mark and non-breaking spaces', `\ufeff${RSA_TEXT.replaceAll(':', ':\u00a0')}`],
+    ['a type in lower case with spaces', JSON.stringify({ ...RSA_JWK, kty: ' rsa ' })],
+    ['UTF-16 read as UTF-8', Buffer.from(`\ufeff${RSA_TEXT}`, 'utf16le').toString()],
     ['a trailing comma', RSA_TEXT.replace('}', ',}')],
     ['a code fence', `\`\`\`json\n${RSA_TEXT}\n\`\`\``],
     ['a JSON string', JSON.stringify(RSA_TEXT)],

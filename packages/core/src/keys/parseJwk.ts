@@ -49,6 +49,11 @@ function isMissing(value: unknown): boolean {
   return value === undefined || value === null || value === ''
 }
 
+/** Reads `kty` or `crv` in upper case, whatever spacing and letter forms it was typed in. */
+function readName(value: unknown): string {
+  return typeof value === 'string' ? value.normalize('NFKC').trim().toUpperCase() : ''
+}
+
 function readNumbers<Name extends string>(
   base64: Base64Codec,
   object: JsonObject,
@@ -106,9 +111,10 @@ function readRsaKey(base64: Base64Codec, object: JsonObject): JwkResult {
 function readEcKey(base64: Base64Codec, object: JsonObject): JwkResult {
   const result = readNumbers(base64, object, EC_MEMBERS)
   if ('errorCode' in result) return result
-  if (isMissing(object.crv)) return { errorCode: 'missing_fields', fields: ['crv'] }
-  const curveEntry = [...JWK_CURVES].find(
-    ([name, { standardName }]) => object.crv === name || object.crv === standardName
+  const curveName = readName(object.crv)
+  if (!curveName) return { errorCode: 'missing_fields', fields: ['crv'] }
+  const curveEntry = [...JWK_CURVES].find(([name, { standardName }]) =>
+    [name, standardName.toUpperCase()].includes(curveName)
   )
   if (!curveEntry) return { errorCode: 'unsupported_curve' }
   const [curve, { coordinateBytes }] = curveEntry
@@ -127,9 +133,9 @@ export function parseJwk(base64: Base64Codec, text: string): JwkResult {
   const [object] = objects
   if (!object) return { errorCode: 'no_key' }
   if (objects.length > 1) return { errorCode: 'multiple_keys', keyCount: objects.length }
-  if (typeof object.kty !== 'string') return { errorCode: 'missing_fields', fields: ['kty'] }
 
-  const family = getKeyFamily(object.kty)
+  const family = getKeyFamily(readName(object.kty))
+  if (!family) return { errorCode: 'missing_fields', fields: ['kty'] }
   if (family === 'RSA') return readRsaKey(base64, object)
   return family === 'EC' ? readEcKey(base64, object) : { errorCode: 'unsupported_key_type' }
 }

@@ -1,6 +1,6 @@
 import { constants, publicEncrypt, verify } from 'node:crypto'
-import { createFakeCloud, createFakeVaultApi, getVault, getVaultAddress, seedSampleCompany } from '@keystow/fake-cloud'
 import { base64 } from '@scure/base'
+import { createSampleCloud } from '../../tests/sampleCloud'
 import { getAlgorithms, getAvailableOperations } from './algorithms'
 import { runPlayground } from './playground'
 import { toPublicKeyPem } from './publicKey'
@@ -24,9 +24,8 @@ const SIGNATURE_CASES = [
 ]
 const ENCRYPTION_CASES = RSA_KEYS.flatMap((key) => ['RSA-OAEP-256', 'RSA-OAEP', 'RSA1_5'].map((name) => [...key, name]))
 
-const cloud = createFakeCloud({ crypto })
-const api = createFakeVaultApi(cloud, seedSampleCompany(cloud.state).administrator)
-const vault = getVaultAddress(cloud.state, getVault(cloud.state, 'kv-payments-prod'))
+const { cloud, api, getAddress } = createSampleCloud()
+const vault = getAddress('kv-payments-prod')
 const keys = new Map()
 
 /** Each key is generated once, because a large RSA key takes up to seconds. */

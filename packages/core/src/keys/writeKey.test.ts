@@ -1,13 +1,6 @@
-import {
-  createFakeCloud,
-  createFakeVaultApi,
-  findItem,
-  getVault,
-  getVaultAddress,
-  isWriteRequest,
-  seedSampleCompany,
-} from '@keystow/fake-cloud'
+import { findItem, getVault, isWriteRequest } from '@keystow/fake-cloud'
 import EC_JWK from '../../../../dev/fixtures/keys/ec-private.jwk.json'
+import { createSampleCloud, settle } from '../../tests/sampleCloud'
 import { createWriteOnce } from '../http/writeOnce'
 import { prepareKeyRotation, prepareNewKey } from './writeKey'
 
@@ -17,21 +10,16 @@ const IMPORT_INPUT = { ...NEW_KEY, jwk: EC_JWK, isHsm: true }
 const POLICY = { rotateAfterCreate: 'P3M', rotateBeforeExpiry: null, expiryTime: 'P1Y10D', notifyBefore: 'P30D' }
 
 function createSampleVault(vaultName = 'kv-payments-prod') {
-  const cloud = createFakeCloud({ crypto })
-  const api = createFakeVaultApi(cloud, seedSampleCompany(cloud.state).administrator)
+  const { cloud, api, getAddress } = createSampleCloud()
   const fakeVault = getVault(cloud.state, vaultName)
   const countVersions = (name) => findItem(fakeVault, 'key', name)?.versions.length ?? 0
-  return { cloud, api, vault: getVaultAddress(cloud.state, fakeVault), countVersions }
+  return { cloud, api, vault: getAddress(vaultName), countVersions }
 }
 
 /** Resolves to 'saved' or to the error's kind, after running the client's timers. */
 async function getOutcome(promise) {
-  const outcome = promise.then(
-    () => 'saved',
-    (error) => error.kind
-  )
-  await jest.advanceTimersByTimeAsync(120_000)
-  return outcome
+  const { error } = await settle(promise)
+  return error ? error.kind : 'saved'
 }
 
 beforeEach(() => jest.useFakeTimers())
