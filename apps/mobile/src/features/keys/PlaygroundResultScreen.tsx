@@ -57,7 +57,7 @@ function DigestRow({ digest, algorithm }: { digest: Uint8Array; algorithm: strin
         <IconButton variant="plain" icon={CopyIcon} label={t`Copy the digest`} onPress={() => copyText(hexDigest)} />
       }
     >
-      {hexDigest}
+      {hexDigest.replace(/.{8}(?!$)/g, '$& ')}
     </InfoRow>
   )
 }
@@ -99,13 +99,13 @@ export function PlaygroundResultScreen({ run, onEdit }: PlaygroundResultScreenPr
       <Outcome run={run} />
       <Section title={t`Details`}>
         <RowGroup>
+          {'digest' in result && <DigestRow digest={result.digest} algorithm={input.algorithm} />}
           <InfoRow label={t`Operation`}>{getOperationLabel(input.operation)}</InfoRow>
           <InfoRow label={t`Algorithm`}>{input.algorithm}</InfoRow>
           <InfoRow label={t`Key`}>{describeKeyType(keyVersion)}</InfoRow>
           <InfoRow isMonospace label={t`Version`}>
             {formatVersionId(keyVersion.metadata.version)}
           </InfoRow>
-          {'digest' in result && <DigestRow digest={result.digest} algorithm={input.algorithm} />}
         </RowGroup>
       </Section>
     </Screen>

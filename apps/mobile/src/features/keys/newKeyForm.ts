@@ -68,7 +68,7 @@ export function describeJwkRejection(rejection: JwkRejection): string {
     case 'pem_not_jwk':
       return t`This is PEM, not a JWK. Convert the key to a JWK first, or import it with its certificate from the Certificates tab.`
     case 'invalid_json':
-      return t`This isn't valid JSON. Use the whole JWK, from its first brace to its last, saved as UTF-8.`
+      return t`This isn't valid JSON. Use the whole JWK, from its first brace to its last.`
     case 'no_key':
       return t`This key set is empty.`
     case 'multiple_keys': {

@@ -77,13 +77,13 @@ function ImportSummary({
     <>
       <Field
         label={t`Private key`}
-        hint={t`Keep your own copy if you need one. Azure never gives the private key back.`}
+        hint={isHsmAvailable ? undefined : t`HSM keys need a Premium vault. This one is Standard.`}
       >
         <RowGroup>
           <ListRow
             {...ITEM_APPEARANCE.key}
             title={title}
-            subtitle={t`Complete and ready to import`}
+            subtitle={t`Ready to import. Azure never gives it back, so keep your own copy.`}
             action={
               <IconButton
                 variant="plain"
@@ -95,11 +95,7 @@ function ImportSummary({
           />
           <SwitchRow
             label={t`Protect with hardware`}
-            description={
-              isHsmAvailable
-                ? t`Store it in a hardware security module.`
-                : t`HSM keys need a Premium vault. This one is Standard.`
-            }
+            description={t`Store it in a hardware security module.`}
             isDisabled={!isHsmAvailable}
             value={isImportedToHsm}
             onChange={(value) => form.setFieldValue('isImportedToHsm', value)}

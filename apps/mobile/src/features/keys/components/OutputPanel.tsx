@@ -18,6 +18,11 @@ interface OutputPanelProps {
   isPlaintext: boolean
 }
 
+/** Base64url would otherwise wrap at its hyphens, which leaves ragged lines. */
+function allowLineBreaks(encodedText: string): string {
+  return [...encodedText].join('\u200b')
+}
+
 export function OutputPanel({ label, bytes, isPlaintext }: OutputPanelProps): ReactNode {
   const { t } = useLingui()
   const { base64 } = useServices()
@@ -47,7 +52,7 @@ export function OutputPanel({ label, bytes, isPlaintext }: OutputPanelProps): Re
           </Text>
         </XStack>
         <Text variant="mono" color="panelText">
-          {output}
+          {encoding === 'text' ? output : allowLineBreaks(output)}
         </Text>
         <Button
           isCompact
