@@ -1,1 +1,2 @@
 export * from './createFakeDevice'
+export * from './fakeModelServer'

@@ -1,17 +1,19 @@
 import type { KeyValueStorage } from '@keystow/core'
 import { createPrefixedStorage } from '@keystow/core'
-import { createFakeDevice, type FakeDevice } from '@keystow/fake-device'
+import { createFakeDevice, createFakeModelServer, type FakeDevice, type FakeModelServer } from '@keystow/fake-device'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { browserFiles } from './browserFiles'
 import { createTestAuthorization, type LoginChoice } from './testAuthorization'
 import { createTestClouds, type TestClouds, type TestLogin } from './testLogins'
 
 const LATENCY_MS = 60
+const MODEL_WORD_DELAY_MS = 25
 
 export type LoginPrompt = StoreApi<{ logins: TestLogin[]; choose(choice: LoginChoice): void } | null>
 
 export interface PreviewEnvironment extends TestClouds {
   device: FakeDevice
+  modelServer: FakeModelServer
   loginPrompt: LoginPrompt
 }
 
@@ -36,12 +38,13 @@ export function createPreviewEnvironment(): PreviewEnvironment {
     )
   })
 
+  const modelServer = createFakeModelServer({ fallbackFetch: testClouds.fetch, wordDelayMs: MODEL_WORD_DELAY_MS })
   const device = createFakeDevice({
-    fetch: testClouds.fetch,
+    fetch: modelServer.fetch,
     authorization,
     files: browserFiles,
     storage: createPrefixedStorage(tabStorage, 'storage.'),
     secureStorage: createPrefixedStorage(tabStorage, 'keychain.'),
   })
-  return { ...testClouds, device, loginPrompt }
+  return { ...testClouds, device, modelServer, loginPrompt }
 }

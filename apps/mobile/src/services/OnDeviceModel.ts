@@ -1,3 +1,1 @@
-export interface OnDeviceModel {
-  isAvailable(): Promise<boolean>
-}
+export type { OnDeviceModel } from '@keystow/core/assistant'
