@@ -1,0 +1,25 @@
+import { ListRow, RowGroup } from '@keystow/ui'
+import { useLingui } from '@lingui/react/macro'
+import EyeOffIcon from 'lucide-react-native/icons/eye-off'
+import SendIcon from 'lucide-react-native/icons/send'
+import type { ReactNode } from 'react'
+
+/** What a hosted model or a local server receives. */
+export function DisclosureList(): ReactNode {
+  const { t } = useLingui()
+  return (
+    <RowGroup>
+      <ListRow
+        icon={SendIcon}
+        title={t`Leaves this device`}
+        subtitle={t`Your question and last two exchanges with that server. Totals, and the names, dates, flags, tags and address ranges that answer it.`}
+      />
+      <ListRow
+        icon={EyeOffIcon}
+        tone="success"
+        title={t`Never sent to a model`}
+        subtitle={t`Secret values, private keys and your Azure sign-in, unless you type them into a question.`}
+      />
+    </RowGroup>
+  )
+}
