@@ -60,8 +60,7 @@ function describeChangeCount(changedRowCount: number): string {
 
 function VersionComparison({ vault, item, from, to }: ItemScreenProps & Record<'from' | 'to', VersionId>): ReactNode {
   const { comparison, obstacle, load, hide } = useComparison({ vault, item }, [from, to])
-  // The value on display has passed authentication already.
-  const rollback = useRollback({ vault, item }, async () => comparison?.older.value)
+  const rollback = useRollback({ vault, item }, comparison?.older)
 
   function renderFallback(): ReactNode {
     if (load.isPending) return <LoadingState rowCount={4} />
@@ -84,7 +83,7 @@ function VersionComparison({ vault, item, from, to }: ItemScreenProps & Record<'
 
   if (!comparison) {
     return (
-      <Screen title={t`Compare versions`} subtitle={item.name}>
+      <Screen title={t`Compare versions`} subtitle={item.name} accessory={<ActionNotice action={rollback} />}>
         {renderFallback()}
       </Screen>
     )

@@ -14,7 +14,6 @@ import type { ItemScreenProps } from '../../components/navigation/ItemRoute'
 import { getItemHref } from '../../components/navigation/navigation'
 import { useIsOffline } from '../../stores/useScope'
 import { ValuePanel } from './components/ValuePanel'
-import { useReadSecret } from './useReadSecret'
 import { useRollback } from './useRollback'
 
 interface SelectedVersion {
@@ -25,12 +24,7 @@ interface SelectedVersion {
 export function SecretVersionsScreen({ vault, item }: ItemScreenProps): ReactNode {
   const { t } = useLingui()
   const isOffline = useIsOffline()
-  const readSecret = useReadSecret({ vault, item })
-  const { name } = item
-  const rollback = useRollback(
-    { vault, item },
-    async ({ version }) => (await readSecret(t`Roll back ${name}`, version))?.value
-  )
+  const rollback = useRollback({ vault, item })
   const [firstVersion, setFirstVersion] = useState<SelectedVersion | null>(null)
 
   /** Without `to`, the comparison is with the current version. */

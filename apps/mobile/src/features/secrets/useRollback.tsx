@@ -1,4 +1,4 @@
-import type { ItemVersion } from '@keystow/core'
+import type { ItemVersion, SecretWithValue } from '@keystow/core'
 import { getNextExpiry, isExpired, prepareRollback } from '@keystow/core/secrets'
 import { MessageBox, useConfirm, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
@@ -12,21 +12,20 @@ import type { ItemScreenProps } from '../../components/navigation/ItemRoute'
 import { getItemHref } from '../../components/navigation/navigation'
 import { recordCurrentVersion } from '../../stores/currentVersions'
 import { useScope } from '../../stores/useScope'
+import { useReadSecret } from './useReadSecret'
 
 /**
  * Confirms, writes a version's value as a new version, and returns to the secret.
- * `readValue` resolves to that value after user authentication, or to undefined without a pass.
+ * `revealedSecret` is on display and has passed authentication, so rolling back to it needs no second prompt.
  */
-export function useRollback(
-  { vault, item }: ItemScreenProps,
-  readValue: (version: ItemVersion) => Promise<string | undefined>
-): Action<[ItemVersion]> {
+export function useRollback({ vault, item }: ItemScreenProps, revealedSecret?: SecretWithValue): Action<[ItemVersion]> {
   const { t } = useLingui()
   const scope = useScope()
   const now = useNow()
   const confirm = useConfirm()
   const showToast = useToast()
   const writeOnce = useWriteOnce()
+  const readSecret = useReadSecret({ vault, item })
   const { name } = item
 
   return useAction(async (version: ItemVersion) => {
@@ -45,10 +44,12 @@ export function useRollback(
       ),
       confirmLabel: t`Roll back`,
     })
-    const value = isConfirmed ? await readValue(version) : undefined
-    if (value === undefined) return
+    if (!isConfirmed) return
+    const isRevealed = revealedSecret?.metadata.version === version.version
+    const secret = isRevealed ? revealedSecret : await readSecret(t`Roll back ${name}`, version.version)
+    if (!secret) return
 
-    const rollback = prepareRollback(scope.api, vault, { name, value }, scope.services.clock.getTime())
+    const rollback = prepareRollback(scope.api, vault, { name, value: secret.value }, scope.services.clock.getTime())
     recordCurrentVersion(scope, await writeOnce(version.version, rollback))
     showToast({ message: t`Rolled back to the value of ${versionId}` })
     router.dismissTo(getItemHref(item))

@@ -13,12 +13,13 @@ import { useServices } from '../../services/Services'
 import { type Settings, useSettings } from '../../stores/settings'
 import { useAuthenticateWithTimeout } from './useAuthenticate'
 
-const BIOMETRIC_TIMEOUT_SECONDS = [0, 30, 60, 120, 300]
+const BIOMETRIC_TIMEOUT_SECONDS = [0, 30, 60, 300]
 const CLIPBOARD_SECONDS = [15, 30, 60, 120, 300]
 const APP_LOCK_SECONDS = [60, 300, 900, null]
 
 function formatSeconds(seconds: number | null): string {
-  if (!seconds) return t`Off`
+  if (seconds === null) return t`Never`
+  if (seconds === 0) return t`Always ask`
   return seconds < 60 ? t`${seconds} s` : plural(seconds / 60, { one: '# min', other: '# min' })
 }
 
@@ -70,7 +71,7 @@ export function SecuritySettingsScreen(): ReactNode {
       )}
       <DurationSetting
         title={t`Biometric timeout`}
-        description={t`How long one check lets you reveal and copy. When it's off, Keystow asks every time.`}
+        description={t`How long one check lets you reveal and copy. Leaving the app ends it.`}
         choices={BIOMETRIC_TIMEOUT_SECONDS}
         value={settings.biometricTimeoutSec}
         onChange={(biometricTimeoutSec) => change.run({ biometricTimeoutSec })}

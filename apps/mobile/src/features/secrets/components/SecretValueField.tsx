@@ -1,3 +1,4 @@
+import { generateValue } from '@keystow/core/secrets'
 import { Field, MessageBox, TextButton, ValueField, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import DicesIcon from 'lucide-react-native/icons/dices'
@@ -5,9 +6,10 @@ import EraserIcon from 'lucide-react-native/icons/eraser'
 import LockIcon from 'lucide-react-native/icons/lock'
 import { type ReactNode, useState } from 'react'
 import { bindTextField, type Form } from '../../../components/forms/formHelpers'
+import { useServices } from '../../../services/Services'
 import { useCaptureProtection } from '../../security'
 import { getFormatWarning, type SecretValues } from '../secretForm'
-import { ValueGenerator } from './ValueGenerator'
+import { DEFAULT_LENGTH, DEFAULT_SET_NAMES, ValueGenerator } from './ValueGenerator'
 
 interface SecretValueFieldProps {
   form: Form<SecretValues>
@@ -17,8 +19,16 @@ interface SecretValueFieldProps {
 
 export function SecretValueField({ form, onReveal }: SecretValueFieldProps): ReactNode {
   const { t } = useLingui()
+  const { crypto } = useServices()
   const [isGeneratorOpen, setIsGeneratorOpen] = useState(false)
   useCaptureProtection(true)
+
+  /** Opening also generates a value, unless that would overwrite what the user has typed. */
+  function toggleGenerator(): void {
+    const hasDraft = form.values.value !== '' && form.values.value !== form.initialValues.value
+    if (!isGeneratorOpen && !hasDraft) void form.setFieldValue('value', generateValue(crypto, DEFAULT_LENGTH, DEFAULT_SET_NAMES))
+    setIsGeneratorOpen(!isGeneratorOpen)
+  }
 
   return (
     <YStack>
@@ -43,7 +53,7 @@ export function SecretValueField({ form, onReveal }: SecretValueFieldProps): Rea
         <TextButton
           icon={DicesIcon}
           label={isGeneratorOpen ? t`Hide generator` : t`Generate a value`}
-          onPress={() => setIsGeneratorOpen(!isGeneratorOpen)}
+          onPress={toggleGenerator}
         />
         {form.values.value !== '' && (
           <TextButton icon={EraserIcon} label={t`Clear value`} onPress={() => form.setFieldValue('value', '')} />

@@ -5,13 +5,14 @@ import DicesIcon from 'lucide-react-native/icons/dices'
 import { type ReactNode, useState } from 'react'
 import { useServices } from '../../../services/Services'
 
-const DEFAULT_LENGTH = 32
+export const DEFAULT_LENGTH = 32
+export const DEFAULT_SET_NAMES: readonly CharacterSetName[] = ['uppercase', 'lowercase', 'digits', 'symbols']
 
 export function ValueGenerator({ onGenerate }: { onGenerate(value: string): void }): ReactNode {
   const { t } = useLingui()
   const { crypto } = useServices()
   const [lengthText, setLengthText] = useState(String(DEFAULT_LENGTH))
-  const [setNames, setSetNames] = useState<CharacterSetName[]>(['uppercase', 'lowercase', 'digits', 'symbols'])
+  const [setNames, setSetNames] = useState(DEFAULT_SET_NAMES)
 
   const length = Number(lengthText)
   const isLengthValid = Number.isInteger(length) && length >= MIN_GENERATED_LENGTH && length <= MAX_GENERATED_LENGTH

@@ -1,6 +1,8 @@
 import type { ItemVersion, SecretWithValue } from '@keystow/core'
-import { Button, ButtonRow, Icon, Text, XStack, YStack } from '@keystow/ui'
+import { Button, ButtonRow, Icon, MessageBox, Text, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
+import { router } from 'expo-router'
+import BanIcon from 'lucide-react-native/icons/ban'
 import CopyIcon from 'lucide-react-native/icons/copy'
 import EyeOffIcon from 'lucide-react-native/icons/eye-off'
 import LockIcon from 'lucide-react-native/icons/lock'
@@ -10,6 +12,7 @@ import type { ReactNode } from 'react'
 import { ActionNotice } from '../../../components/errors/ErrorViews'
 import { useAction } from '../../../components/hooks/useAction'
 import type { ItemScreenProps } from '../../../components/navigation/ItemRoute'
+import { getItemActionHref } from '../../../components/navigation/navigation'
 import { useIsOffline } from '../../../stores/useScope'
 import { useCopySensitive, useRevealedValue } from '../../security'
 import { useReadSecret } from '../useReadSecret'
@@ -20,20 +23,25 @@ const MASK = '●'.repeat(16)
 /** A longer value goes below the buttons, which it would otherwise push off the screen. */
 const MAX_SHORT_VALUE_LENGTH = 240
 
-function MaskedValue({ isEnabled }: { isEnabled: boolean }): ReactNode {
-  const { t } = useLingui()
-  if (!isEnabled) return <Text color="panelText">{t`Azure won't read a disabled version. Enable it first.`}</Text>
+function MaskedValue(): ReactNode {
   return (
-    <Text
-      variant="mono"
-      color="panelText"
-      aria-hidden
-      numberOfLines={1}
-      ellipsizeMode="clip"
-      style={{ letterSpacing: 6 }}
-    >
+    <Text variant="mono" color="panelText" aria-hidden numberOfLines={1} ellipsizeMode="clip" style={{ letterSpacing: 6 }}>
       {MASK}
     </Text>
+  )
+}
+
+/** `onEnable` is omitted where the surrounding sheet has that action. */
+function DisabledNotice({ onEnable }: { onEnable?(): void }): ReactNode {
+  const { t } = useLingui()
+  return (
+    <MessageBox
+      tone="neutral"
+      icon={BanIcon}
+      title={t`The value can't be read`}
+      message={t`Azure gives a disabled version's value to no one, apps included.`}
+      action={onEnable && { label: t`Enable it`, onPress: onEnable }}
+    />
   )
 }
 
@@ -55,10 +63,15 @@ export function ValuePanel({ vault, item, version }: ItemScreenProps & { version
     if (result) await copySensitive(result.value)
   })
 
+  if (!enabled) {
+    const openAttributes = (): void => router.navigate(getItemActionHref(item, 'attributes'))
+    return <DisabledNotice onEnable={version || isOffline ? undefined : openAttributes} />
+  }
+
   const content = secret ? (
     <RevealedValue value={secret.value} contentType={secret.metadata.contentType} />
   ) : (
-    <MaskedValue isEnabled={enabled} />
+    <MaskedValue />
   )
 
   return (
@@ -87,7 +100,7 @@ export function ValuePanel({ vault, item, version }: ItemScreenProps & { version
               variant="panelPrimary"
               icon={ScanFaceIcon}
               label={t`Reveal`}
-              isDisabled={isOffline || !enabled}
+              isDisabled={isOffline}
               isLoading={reveal.isPending}
               onPress={reveal.run}
             />
@@ -97,7 +110,7 @@ export function ValuePanel({ vault, item, version }: ItemScreenProps & { version
             variant="panelSecondary"
             icon={CopyIcon}
             label={t`Copy`}
-            isDisabled={isOffline || !enabled}
+            isDisabled={isOffline}
             isLoading={copy.isPending}
             onPress={copy.run}
           />
