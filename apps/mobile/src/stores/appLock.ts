@@ -13,7 +13,7 @@ type LockStatus = 'unlocked' | 'suspended' | 'locked'
 
 export interface AppLock {
   store: StoreApi<{ status: LockStatus }>
-  /** Applies the time since an earlier process left the foreground, so that ending the app does not skip the lock. */
+  /** Loads the time at which an earlier process left the foreground, so that ending the app does not skip the lock. */
   restore(): Promise<void>
   suspend(): void
   resume(): void
@@ -68,7 +68,7 @@ function createAppLock(services: Services): AppLock {
     async restore() {
       await persistedStore.ready
       suspendedAt ??= persistedStore.store.getState().suspendedAt
-      resume()
+      if (suspendedAt) store.setState({ status: 'suspended' })
     },
     suspend() {
       if (store.getState().status !== 'unlocked') return

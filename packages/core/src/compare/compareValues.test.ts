@@ -15,14 +15,14 @@ describe('compareValues', () => {
     })
   })
 
-  test('loses no character of either value', () => {
+  test('loses no character of either value', async () => {
     const text = fc.string({ unit: fc.constantFrom('a', 'b', ' ', '\r', '\n', '\n', '🔑'), maxLength: 40 })
     const property = fc.property(text, text, (before, after) => {
       const { rows, changedRowCount } = compareValues(before, after)
       expect([rows.map((row) => row.before).join(''), rows.map((row) => row.after).join('')]).toEqual([before, after])
       expect(changedRowCount === 0).toBe(before === after)
     })
-    fc.assert(property, { seed: 1, examples: [['', '']] })
+    await fc.assert(property, { seed: 1, examples: [['', '']] })
   })
 
   test('pairs lines by index when the diff times out', () => {

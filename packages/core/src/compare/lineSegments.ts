@@ -38,7 +38,10 @@ export function getLineSegments(line: string, otherLine: string | null): LineSeg
   while (isInsideWord(line, prefixLength) || isInsideWord(otherLine, prefixLength)) prefixLength -= 1
 
   let suffixLength = 0
-  while (suffixLength < sharedLength - prefixLength && line[line.length - 1 - suffixLength] === otherLine[otherLine.length - 1 - suffixLength]) {
+  while (
+    suffixLength < sharedLength - prefixLength &&
+    line[line.length - 1 - suffixLength] === otherLine[otherLine.length - 1 - suffixLength]
+  ) {
     suffixLength += 1
   }
   while (isInsideWord(line, line.length - suffixLength) || isInsideWord(otherLine, otherLine.length - suffixLength)) {

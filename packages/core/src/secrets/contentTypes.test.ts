@@ -39,11 +39,11 @@ describe('indentValue', () => {
     )
   })
 
-  test('formats any JSON as JSON.stringify does', () => {
+  test('formats any JSON as JSON.stringify does', async () => {
     const property = fc.property(fc.jsonValue({ maxDepth: 4 }), (value) => {
       expect(indentValue(JSON.stringify(value), 'json')).toBe(JSON.stringify(value, null, 2))
     })
-    fc.assert(property, { seed: 1 })
+    await fc.assert(property, { seed: 1 })
   })
 
   test('puts XML elements on their own lines and leaves text in place', () => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import * as fc from 'fast-check'
 import { CHARACTER_SETS, generateValue } from './generateValue'
 
@@ -6,11 +7,11 @@ function createRandomSource(getNextByte) {
 }
 
 function createSeededSource(seed) {
-  const bytes = fc.sample(fc.noBias(fc.nat(255)), { seed, numRuns: 1000 })
-  return createRandomSource(() => bytes.pop())
+  let byteCount = 0
+  return createRandomSource(() => createHash('sha256').update(`${seed}/${byteCount++}`).digest()[0])
 }
 
-test('a value has the length and each chosen set, and no other character', () => {
+test('a value has the length and each chosen set, and no other character', async () => {
   const setNames = fc.subarray(Object.keys(CHARACTER_SETS), { minLength: 1 })
   const property = fc.property(fc.nat(), fc.integer({ min: 8, max: 128 }), setNames, (seed, length, names) => {
     const characters = [...generateValue(createSeededSource(seed), length, names)]
@@ -18,7 +19,7 @@ test('a value has the length and each chosen set, and no other character', () =>
     expect(characters).toHaveLength(length)
     expect(new Set(usedNames)).toEqual(new Set(names))
   })
-  fc.assert(property, { seed: 1 })
+  await fc.assert(property, { seed: 1 })
 })
 
 test('equally frequent bytes give equally frequent characters', () => {

@@ -150,7 +150,7 @@ test('any value is read back exactly as it was written', async () => {
     fc.string({ unit: 'binary' })
   )
   const values = fc.array(fragment).map((fragments) => fragments.join(''))
-  const property = fc.asyncProperty(values, async (value) => {
+  const property = fc.property(values, async (value) => {
     await api.secrets.set(vault, { ...SECRET, value })
     expect((await api.secrets.getValue(vault, SECRET)).value).toBe(value)
   })

@@ -70,7 +70,10 @@ describe('the editor', () => {
 
     await screen.findByText('Saved a new version of token')
     const [, version] = getVersions(environment.cloud, 'token')
-    expect(version).toMatchObject({ content: { value: expect.stringMatching(/^.{32}$/), contentType: 'x-custom' }, tags: { env: 'prod' } })
+    expect(version).toMatchObject({
+      content: { value: expect.stringMatching(/^.{32}$/), contentType: 'x-custom' },
+      tags: { env: 'prod' },
+    })
     expect(version.attributes.exp * 1000).toBeGreaterThan(Date.now())
   })
 

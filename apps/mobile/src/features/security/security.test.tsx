@@ -152,6 +152,7 @@ describe('the app lock', () => {
     await setAppState('background')
     await screen.unmount()
     advanceWallClock(300_000)
+    await setAppState('active')
     device.userAuthentication.setResult('cancelled')
 
     await renderApp({ url: `${SECRET_URL}/edit`, login: null, environment })
@@ -159,6 +160,20 @@ describe('the app lock', () => {
 
     expect(screen.getByText('Keystow is locked')).toBeOnTheScreen()
     expect(device.userAuthentication.prompts).toEqual(['Unlock Keystow'])
+  })
+
+  test('counts the time before a launch in the background', async () => {
+    const { environment, device } = await renderApp()
+    await screen.findByText('kv-payments-prod')
+    await setAppState('background')
+    await screen.unmount()
+    advanceWallClock(200_000)
+    device.userAuthentication.setResult('cancelled')
+
+    await renderApp({ login: null, environment })
+    await leaveApp(100_000)
+
+    expect(await screen.findByText('Keystow is locked')).toBeOnTheScreen()
   })
 })
 

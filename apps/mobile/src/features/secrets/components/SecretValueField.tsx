@@ -26,7 +26,8 @@ export function SecretValueField({ form, onReveal }: SecretValueFieldProps): Rea
   /** Opening also generates a value, unless that would overwrite what the user has typed. */
   function toggleGenerator(): void {
     const hasDraft = form.values.value !== '' && form.values.value !== form.initialValues.value
-    if (!isGeneratorOpen && !hasDraft) void form.setFieldValue('value', generateValue(crypto, DEFAULT_LENGTH, DEFAULT_SET_NAMES))
+    if (!isGeneratorOpen && !hasDraft)
+      void form.setFieldValue('value', generateValue(crypto, DEFAULT_LENGTH, DEFAULT_SET_NAMES))
     setIsGeneratorOpen(!isGeneratorOpen)
   }
 

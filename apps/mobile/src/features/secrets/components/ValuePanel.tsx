@@ -25,7 +25,14 @@ const MAX_SHORT_VALUE_LENGTH = 240
 
 function MaskedValue(): ReactNode {
   return (
-    <Text variant="mono" color="panelText" aria-hidden numberOfLines={1} ellipsizeMode="clip" style={{ letterSpacing: 6 }}>
+    <Text
+      variant="mono"
+      color="panelText"
+      aria-hidden
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      style={{ letterSpacing: 6 }}
+    >
       {MASK}
     </Text>
   )

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react'
-import { AppState, View } from 'react-native'
+import { AppState, type AppStateStatus, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useServices } from '../../../services/Services'
 import { getAppLock } from '../../../stores/appLock'
@@ -15,12 +15,16 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const isLocked = status === 'locked' && scope !== null
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
+    function applyAppState(appState: AppStateStatus | null | undefined): void {
       // iOS reports `inactive` for the app switcher and for the authentication prompt alike.
       const isPrompting = scope !== null && getAuthenticationGuard(scope).store.getState().isPrompting
-      if (appState === 'active') appLock.resume()
+      if (appState !== 'background' && appState !== 'inactive') appLock.resume()
       else if (scope !== null && (appState === 'background' || !isPrompting)) appLock.suspend()
-    })
+    }
+
+    // iOS also mounts the app for a background task, which must not count as the user's return.
+    applyAppState(AppState.currentState)
+    const subscription = AppState.addEventListener('change', applyAppState)
     return () => subscription.remove()
   }, [appLock, scope])
 
