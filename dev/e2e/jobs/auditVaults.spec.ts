@@ -6,7 +6,7 @@ test('a user audits 200 vaults and exports every item', async ({ app, page }) =>
   await app.signIn('/', 'Account with 200 vaults')
   await app.press('Expiry', 'tab')
   await expect(app.getText('200 of 200 vaults read')).toBeVisible()
-  await expect(page.getByRole('button', { name: 'No expiry: 400' })).toBeVisible()
+  await expect(page.getByRole('button', { name: '400 No expiry' })).toBeVisible()
 
   await app.press(/^Show: /)
   await app.press(/^All items/, 'radio')

@@ -5,6 +5,8 @@ test('expiry lists', async ({ app }) => {
   await expect(app.getText(/7 of 8 vaults read · /)).toBeVisible()
   await app.capture('expiry')
   await app.press('Turn on')
+  await app.controlFakes(({ device }) => device.connectivity.setOffline(true))
+  await app.capture('expiry-offline')
   await app.press(/^Show: /)
   await app.capture('expiry-lists')
   await app.press(/^Disabled/, 'radio')
@@ -15,7 +17,7 @@ test('expiry lists', async ({ app }) => {
 
 test('nothing expiring', async ({ app }) => {
   await app.signIn('/expiry', 'Account with a guest tenant')
-  await app.press(/^Expired: /)
+  await app.press('0 Expired')
   await expect(app.getText('Nothing has expired')).toBeVisible()
   await app.capture('expiry-empty')
 })

@@ -2,7 +2,7 @@ import { type KnownVault, memoizeByOwner } from '@keystow/core'
 import { createExpiryReport, type ExpiryCategory, getExpiryGroups } from '@keystow/core/expiry'
 import { getVaultError, getVaultLists, type InventoryState } from '@keystow/core/inventory'
 import { PAGE_MARGIN, StateView, XStack, YStack } from '@keystow/ui'
-import { t } from '@lingui/core/macro'
+import { plural, t } from '@lingui/core/macro'
 import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check'
 import { type ReactNode, useDeferredValue } from 'react'
 import { useStore } from 'zustand'
@@ -45,7 +45,14 @@ export function ExpiryScreen(): ReactNode {
   const groups = getExpiryGroups(state, category, now, thresholds)
   const failedVaults = getFailedVaults(state)
   const failedCount = failedVaults.length
+  const failedTenantCount = state.tenantFailures.length
+  const isComplete = failedCount === 0 && failedTenantCount === 0
   const hasItems = counts.all > 0
+  const subtitle = joinDetails(
+    coverageText,
+    failedCount > 0 && t`${failedCount} unavailable`,
+    failedTenantCount > 0 && plural(failedTenantCount, { one: '# tenant not read', other: '# tenants not read' })
+  )
 
   const listGroups = [
     ...groups.map(({ name, items }) => ({
@@ -76,12 +83,12 @@ export function ExpiryScreen(): ReactNode {
         <InventoryFallback>
           <StateView
             icon={CalendarCheckIcon}
-            tone={failedCount === 0 && hasItems ? 'success' : 'accent'}
+            tone={isComplete && hasItems ? 'success' : 'accent'}
             title={getEmptyTitle(hasItems ? category : 'all')}
             message={
-              failedCount > 0
-                ? t`This leaves out the vaults below, which couldn't be read.`
-                : t`Keystow watches the secrets, keys and certificates in every vault that it can read.`
+              isComplete
+                ? t`This covers the secrets, keys and certificates in all your vaults.`
+                : t`This leaves out what couldn't be read. The Vaults tab says why.`
             }
           />
         </InventoryFallback>
@@ -92,7 +99,7 @@ export function ExpiryScreen(): ReactNode {
   return (
     <TabScreen
       title={t`Expiry`}
-      subtitle={joinDetails(coverageText, failedCount > 0 && t`${failedCount} unavailable`)}
+      subtitle={subtitle}
       actions={hasItems && <ExportButton groups={groups} />}
       isScrollable={false}
     >

@@ -36,7 +36,7 @@ describe('Expiry tab', () => {
   test('the export holds the listed items and the vaults that were not read', async () => {
     const { device } = await renderApp({ url: '/expiry' })
     await screen.findByText('7 of 8 vaults read · 1 unavailable')
-    await press(/^Expired: /)
+    await press(/^\d+ Expired$/)
 
     await press('Export this list as CSV')
 
@@ -102,7 +102,16 @@ describe('reminders', () => {
 
     await act(() => device.notifications.pressNotification({ accountId: agencyId }))
 
-    expect(await screen.findByRole('button', { name: 'In 30 days: 1' })).toBeOnTheScreen()
+    expect(await screen.findByRole('button', { name: '1 In 30 days' })).toBeOnTheScreen()
+  })
+
+  test('a reminder that launches the app opens the Expiry tab', async () => {
+    const environment = createEnvironment()
+    environment.device.notifications.pressNotification({ accountId: 'removed-account' })
+
+    await renderApp({ environment, login: 'usGov' })
+
+    expect(await screen.findByRole('heading', { name: 'Expiry' })).toBeOnTheScreen()
   })
 
   test('demo mode schedules nothing', async () => {

@@ -50,7 +50,11 @@ export function SearchScreen(): ReactNode {
 
   return (
     <TabScreen title={t`Search`} subtitle={useCoverageText()} accessory={controls} isScrollable={uri !== null}>
-      {uri && <UriResult uri={uri} openUri={openUri} />}
+      {uri && (
+        <YStack>
+          <UriResult uri={uri} openUri={openUri} />
+        </YStack>
+      )}
       {!uri && (isBlank ? <ShortcutList /> : <ResultList form={deferredForm} />)}
     </TabScreen>
   )

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native'
 import { type Action, useAction } from '../../components/hooks/useAction'
 import { getItemHref, getVaultHref, useOpenScreen } from '../../components/navigation/navigation'
 import { useScope } from '../../stores/useScope'
+import { useSearchForm } from './searchForm'
 
 /** The URI of the secret or key behind a certificate leads to the certificate. */
 function resolveManagedItem(state: InventoryState, item: ItemReference): ItemReference {
@@ -16,10 +17,12 @@ function resolveManagedItem(state: InventoryState, item: ItemReference): ItemRef
 export function useOpenUri(): Action<[VaultUriTarget]> {
   const scope = useScope()
   const openScreen = useOpenScreen()
+  const [, updateForm] = useSearchForm()
   return useAction(async ({ vaultName, item }: VaultUriTarget) => {
     Keyboard.dismiss()
     await addVaultByName(scope, vaultName)
     const state = scope.inventory.store.getState()
+    updateForm({ queryText: '' })
     openScreen(item ? getItemHref(resolveManagedItem(state, { vaultName, ...item })) : getVaultHref(vaultName))
   })
 }

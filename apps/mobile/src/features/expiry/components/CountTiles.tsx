@@ -29,7 +29,7 @@ export function CountTiles({ counts, category, onChange }: CountTilesProps): Rea
       {tiles.map(({ value, label, color }) => (
         <Touchable
           key={value}
-          aria-label={`${label}: ${counts[value]}`}
+          aria-label={`${counts[value]} ${label}`}
           onPress={() => onChange(value === category ? 'due' : value)}
           style={Layout === XStack && { flex: 1 }}
         >

@@ -1,6 +1,6 @@
-import { router } from 'expo-router'
 import { type ReactNode, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
+import { replaceOpenScreens } from '../../../components/navigation/navigation'
 import { useServices } from '../../../services/Services'
 import { getAccountManager, getAccountRegistry } from '../../../stores/accountManager'
 import { useActiveScope } from '../../../stores/useScope'
@@ -54,9 +54,7 @@ function useReminderPresses(): void {
 
   // The navigation waits for the render that mounts the account's navigator.
   useEffect(() => {
-    if (pressCount === 0) return
-    if (router.canDismiss()) router.dismissAll()
-    router.navigate('/expiry')
+    if (pressCount > 0) replaceOpenScreens('/expiry')
   }, [pressCount])
 }
 

@@ -1,4 +1,4 @@
-import { isSameName } from '@keystow/core'
+import { memoizeByOwner, type VaultItem } from '@keystow/core'
 import { getVaultLists, type InventoryState } from '@keystow/core/inventory'
 import { StateView } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
@@ -10,10 +10,14 @@ import { InventoryFallback } from '../../../components/vaults/InventoryFallback'
 import { getShortcutKey, type Shortcut, useShortcuts } from '../../../stores/shortcuts'
 import { useInventory } from '../../../stores/useInventory'
 
+const getItemsByName = memoizeByOwner(
+  (items: readonly VaultItem[]) => new Map(items.map((item) => [item.name.toLowerCase(), item]))
+)
+
 function findEntry(state: InventoryState, shortcut: Shortcut): Entry | undefined {
   if (shortcut.kind === 'vault') return state.vaults.get(shortcut.vaultName)
   const { items } = getVaultLists(state, shortcut.vaultName)[shortcut.kind]
-  return items.find(({ name }) => isSameName(name, shortcut.name))
+  return getItemsByName(items).get(shortcut.name.toLowerCase())
 }
 
 /** A shortcut to something deleted is hidden, not removed, so that it returns after a recovery. */

@@ -62,7 +62,7 @@ export function UriResult({ uri, openUri }: { uri: ParsedVaultUri; openUri: Open
           icon={GlobeIcon}
           tone="warning"
           title={t`This vault is in another cloud`}
-          message={t`Switch to a ${cloudName} account in Settings to open it.`}
+          message={t`It belongs to the ${cloudName} cloud. Switch to an account there in Settings, then paste it again.`}
         />
       )
     }
