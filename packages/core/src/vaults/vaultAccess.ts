@@ -15,9 +15,13 @@ export type AccessStatus =
   /** The vault's network rules refuse the device, so its access cannot be tested. */
   | 'blocked'
 
+async function readFirstPage(pages: AsyncIterable<unknown>): Promise<void> {
+  for await (const _page of pages) return
+}
+
 async function probeAccess({ items }: VaultApi, vault: VaultAddress, signal: AbortSignal): Promise<AccessStatus> {
   try {
-    for (const kind of ITEM_KINDS) await items.list(vault, kind, { signal })[Symbol.asyncIterator]().next()
+    for (const kind of ITEM_KINDS) await readFirstPage(items.list(vault, kind, { signal }))
     return 'ready'
   } catch (error) {
     if (isVaultError(error, 'forbidden')) return 'pending'

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro'
 import { type ReactNode, useState } from 'react'
 
 /** The sheet is not virtualised, so it draws only the first matches. */
-const MAX_VISIBLE_COUNT = 50
+const MAX_VISIBLE_COUNT = 100
 
 interface OptionListProps<Value> {
   label: string

@@ -1,11 +1,11 @@
 import { hasVaultResource, type KnownVault, type Vault, type VaultError } from '@keystow/core'
-import { Button, Text } from '@keystow/ui'
+import { Button, StateView } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useScope } from '../../stores/useScope'
 import { ErrorState } from '../errors/ErrorViews'
-import type { ErrorProps } from '../errors/useErrorRecovery'
+import { type ErrorProps, useErrorRecovery } from '../errors/useErrorRecovery'
 import { useRequest } from '../hooks/useRequest'
 import { WriteButton } from '../navigation/FormScreen'
 import { getVaultHref } from '../navigation/navigation'
@@ -21,22 +21,24 @@ function MissingRoleState({ vault, ...errorProps }: ErrorProps & { vault: Vault 
   const { t } = useLingui()
   const { api } = useScope()
   const permissions = useRequest(vault.id, (signal) => api.vaults.getPermissions(vault, { signal })).data
-  if (!permissions) return <ErrorState {...errorProps} />
-
+  const { action, ...description } = useErrorRecovery(errorProps)
+  const canGrantAccess = permissions?.canGrantAccess ?? false
   const advice =
     vault.permissionModel === 'rbac'
-      ? t`The Key Vault Administrator role allows everything in this vault.`
-      : t`This vault uses access policies, so you need one of those and not a role.`
+      ? t`Ask an owner of the vault for a role such as Key Vault Administrator.`
+      : t`Ask an owner of the vault for an access policy.`
+
   return (
-    <ErrorState {...errorProps}>
-      {permissions.canGrantAccess ? (
+    <StateView
+      tone="warning"
+      {...description}
+      message={canGrantAccess ? t`You may give yourself access to this vault.` : advice}
+    >
+      {canGrantAccess && (
         <WriteButton label={t`Give me access`} onPress={() => router.navigate(getVaultHref(vault.name, '/access'))} />
-      ) : (
-        <Text variant="caption" align="center">
-          {advice}
-        </Text>
       )}
-    </ErrorState>
+      {action && <Button variant={canGrantAccess ? 'secondary' : 'primary'} {...action} />}
+    </StateView>
   )
 }
 

@@ -23,14 +23,11 @@ function getFailureTitle(kind: ItemKind): string {
 /** The vault's deleted items, and the deleted vaults of its subscription. */
 export function DeletedTab({ vault }: { vault: KnownVault }): ReactNode {
   const { api } = useScope()
-  // With this in the key, the list loads again when the user gains access or passes the firewall.
   const syncErrorKind = useItemList(vault.name, 'secret').error?.kind
+  // The items load again when the user gains access, passes the firewall or turns on purge protection.
+  const itemsKey = [vault.name, syncErrorKind, hasVaultResource(vault) && vault.purgeProtection].join('/')
   const subscriptions = hasVaultResource(vault) ? [{ id: vault.subscriptionId, tenantId: vault.tenantId }] : []
-  const items = useDeletedRows(
-    `${vault.name}/${syncErrorKind}`,
-    (signal) => listDeletedItems(api, vault, signal),
-    vault.name
-  )
+  const items = useDeletedRows(itemsKey, (signal) => listDeletedItems(api, vault, signal), vault.name)
   const vaults = useDeletedRows(vault.name, (signal) => listDeletedVaults(api, subscriptions, signal))
   const { data, error } = items.request
   const refreshLists = (): Promise<unknown> => Promise.all([items.request.reload(), vaults.request.reload()])

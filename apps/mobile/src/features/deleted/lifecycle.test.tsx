@@ -1,6 +1,6 @@
 import { findItem, getVault, isWriteRequest, ROLE_IDS } from '@keystow/fake-cloud'
 import { fireEvent, screen, within } from '@testing-library/react-native'
-import { press, pressRow, typeText } from '../../../tests/support/interactions'
+import { advanceTime, press, pressRow, typeText } from '../../../tests/support/interactions'
 import { createTestEnvironment, renderApp } from '../../../tests/support/renderApp'
 
 async function pressInRow(rowName, buttonName) {
@@ -114,10 +114,11 @@ describe('Vault settings', () => {
     expect(await screen.findByText('prototype-api-key')).toBeOnTheScreen()
   })
 
-  test('a contributor is told about the role and is not offered access', async () => {
+  test('a contributor is told which role to ask for and is not offered access', async () => {
     await renderApp({ url: '/vaults/kv-sandbox-dev', login: 'guest', environment: createEnvironmentWithoutDataRoles() })
 
-    expect(await screen.findByText(/The Key Vault Administrator role allows everything/)).toBeOnTheScreen()
+    await screen.findByText('Ask an owner of the vault for a role such as Key Vault Administrator.')
+    await advanceTime(1000)
     expect(screen.queryByText('Give me access')).not.toBeOnTheScreen()
   })
 })

@@ -7,12 +7,7 @@ import { getItemHref, getVaultHref } from '../../components/navigation/navigatio
 import { useDeletionTracker } from '../../stores/deletions'
 import { useAuthenticate } from '../security'
 
-export interface DeletionActions {
-  recover(entry: DeletedEntry): Promise<void>
-  purge(entry: DeletedEntry): Promise<void>
-  /** Repeats an action that the user has already confirmed. */
-  retry(action: DeletionAction, entry: DeletedEntry): Promise<void>
-}
+export type DeletionActions = Record<DeletionAction, (entry: DeletedEntry) => Promise<void>>
 
 /** The result also shows in a toast, because the user may have left the list by then. */
 export function useDeletionActions(): DeletionActions {
@@ -49,8 +44,6 @@ export function useDeletionActions(): DeletionActions {
   }
 
   return {
-    retry: runAction,
-
     async recover(entry) {
       if (entry.kind !== 'vault' || (await confirmVaultRecovery(entry.name))) await runAction('recover', entry)
     },

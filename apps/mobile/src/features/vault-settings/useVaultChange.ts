@@ -17,7 +17,7 @@ interface VaultChange {
   deleteVault(): Promise<void>
 }
 
-/** The two changes that are confirmed in a sheet. Only one runs at a time, and a retry does not ask again. */
+/** The two changes that are confirmed in a sheet. Only one runs at a time, and a retry asks again. */
 export function useVaultChange(vault: Vault, onStart: () => void): VaultChange {
   const { t } = useLingui()
   const { api, inventory } = useScope()
@@ -64,5 +64,10 @@ export function useVaultChange(vault: Vault, onStart: () => void): VaultChange {
     if (isConfirmed && (await authenticate(t`Delete ${name}`))) await action.run('delete')
   }
 
-  return { status: action, pendingChange: action.isPending ? lastChange : null, enablePurgeProtection, deleteVault }
+  return {
+    status: { ...action, retry: lastChange === 'delete' ? deleteVault : enablePurgeProtection },
+    pendingChange: action.isPending ? lastChange : null,
+    enablePurgeProtection,
+    deleteVault,
+  }
 }

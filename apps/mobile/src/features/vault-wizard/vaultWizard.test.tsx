@@ -1,5 +1,6 @@
 import { isWriteRequest, ROLE_IDS } from '@keystow/fake-cloud'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
 import { advanceTime, press, typeText } from '../../../tests/support/interactions'
 import { createTestEnvironment, renderApp } from '../../../tests/support/renderApp'
 
@@ -29,6 +30,8 @@ async function openReviewStep(options) {
   return app
 }
 
+afterEach(() => jest.restoreAllMocks())
+
 test("a deleted vault's name stops the wizard and says what to do", async () => {
   await openNameStep()
 
@@ -46,6 +49,18 @@ test('going back keeps the answers', async () => {
   expect(screen.getByRole('button', { name: 'Region: West Europe' })).toBeOnTheScreen()
   await goToStep(2)
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('kv-billing-dev-001')
+})
+
+test("Android's back button goes one step back", async () => {
+  await openNameStep()
+  await press('Previous step')
+  jest.replaceProperty(Platform, 'OS', 'android')
+  const addListener = jest.spyOn(BackHandler, 'addEventListener')
+  await goToStep(2)
+
+  await act(async () => addListener.mock.lastCall[1]())
+
+  expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen()
 })
 
 test('a retention outside 7 to 90 days is refused', async () => {

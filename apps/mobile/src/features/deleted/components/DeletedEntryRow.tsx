@@ -2,6 +2,8 @@ import type { DeletedEntry, DeletedRow } from '@keystow/core/vaults'
 import { ButtonRow, Icon, ListRow, MIN_TOUCH_SIZE, Spinner, Text, useAnnouncement, XStack, YStack } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check'
+import TrashIcon from 'lucide-react-native/icons/trash-2'
+import UndoIcon from 'lucide-react-native/icons/undo-2'
 import VaultIcon from 'lucide-react-native/icons/vault'
 import type { ReactNode } from 'react'
 import { ErrorNotice } from '../../../components/errors/ErrorViews'
@@ -48,7 +50,7 @@ export function DeletedEntryRow({
       </ListRow>
       <YStack px="3.5" pb="3.5" gap="2">
         {progress.status === 'failed' && (
-          <ErrorNotice error={progress.error} onRetry={() => actions.retry(progress.action, entry)} />
+          <ErrorNotice error={progress.error} onRetry={() => actions[progress.action](entry)} />
         )}
         {progress.status === 'running' ? (
           <RunningStatus message={progress.action === 'purge' ? t`Purging…` : t`Recovering…`} />
@@ -57,11 +59,18 @@ export function DeletedEntryRow({
             <WriteButton
               isCompact
               variant="danger"
+              icon={TrashIcon}
               label={t`Purge`}
               isDisabled={!entry.isPurgeable}
               onPress={() => actions.purge(entry)}
             />
-            <WriteButton isCompact variant="secondary" label={t`Recover`} onPress={() => actions.recover(entry)} />
+            <WriteButton
+              isCompact
+              variant="secondary"
+              icon={UndoIcon}
+              label={t`Recover`}
+              onPress={() => actions.recover(entry)}
+            />
           </ButtonRow>
         )}
         {!entry.isPurgeable && (

@@ -25,8 +25,7 @@ interface NameStepProps {
   nameStatus: Request<VaultNameStatus | null>
 }
 
-/** Returns undefined for a name that the wizard may go on with. */
-export function describeNameConflict(status: VaultNameStatus | null | undefined): string | undefined {
+function describeNameConflict(status: VaultNameStatus | null | undefined): string | undefined {
   if (status === 'exists') return t`You already have this vault.`
   if (status === 'deleted') return t`A deleted vault has this name. Recover or purge it under Deleted vaults first.`
   return status === 'taken' ? t`This name is taken. Vault names are unique across Azure.` : undefined

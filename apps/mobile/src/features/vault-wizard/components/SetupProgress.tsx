@@ -1,15 +1,25 @@
 import { isVaultError } from '@keystow/core'
 import type { VaultSetup } from '@keystow/core/vaults'
-import { Button, Page, StageList, StateView, useAnnouncement } from '@keystow/ui'
+import {
+  Button,
+  IconButton,
+  PAGE_MARGIN,
+  Page,
+  StageList,
+  StateView,
+  useAnnouncement,
+  useIsWide,
+  XStack,
+} from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
+import XIcon from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { ErrorNotice } from '../../../components/errors/ErrorViews'
 import type { ActionStatus } from '../../../components/hooks/useAction'
 import { getVaultHref, goBack } from '../../../components/navigation/navigation'
 import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard'
-import { useScope } from '../../../stores/useScope'
 import { getSetupStages, getSetupSummary } from '../setupTexts'
 
 interface SetupProgressProps {
@@ -24,7 +34,7 @@ export function SetupProgress({
   onChangeAnswers,
 }: SetupProgressProps): ReactNode {
   const { t } = useLingui()
-  const { inventory } = useScope()
+  const isWide = useIsWide()
   const state = useStore(setup.store)
   const { name } = setup.input
   const hasFailed = error !== null
@@ -34,20 +44,24 @@ export function SetupProgress({
   useDiscardGuard(canChangeAnswers)
   useAnnouncement(summary.title)
 
-  function openVault(): void {
-    if (isPending) void inventory.syncVault(name)
-    router.replace(getVaultHref(name))
-  }
-
-  function renderButton(): ReactNode {
-    if (state.vault)
-      return <Button variant={isPending ? 'secondary' : 'primary'} label={t`Open vault`} onPress={openVault} />
-    if (canChangeAnswers) return <Button label={t`Change your answers`} onPress={onChangeAnswers} />
-    return <Button variant="secondary" label={isPending ? t`Continue in the background` : t`Close`} onPress={goBack} />
-  }
+  const header = (
+    <XStack px={PAGE_MARGIN} pt={isWide ? '5' : '3'} justify="flex-end">
+      <IconButton icon={XIcon} label={t`Close`} onPress={goBack} />
+    </XStack>
+  )
+  const footer = canChangeAnswers ? (
+    <Button label={t`Change your answers`} onPress={onChangeAnswers} />
+  ) : (
+    <Button
+      variant={isPending ? 'secondary' : 'primary'}
+      label={t`Open vault`}
+      isDisabled={!state.vault}
+      onPress={() => router.replace(getVaultHref(name))}
+    />
+  )
 
   return (
-    <Page footer={renderButton()}>
+    <Page header={header} footer={footer}>
       <StateView {...summary} />
       {error && <ErrorNotice error={error} onRetry={needsOtherAnswers ? undefined : retry} />}
       <StageList stages={getSetupStages(state, hasFailed)} />

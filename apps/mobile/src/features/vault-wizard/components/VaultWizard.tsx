@@ -1,4 +1,5 @@
 import type { Subscription } from '@keystow/core'
+import { isUsableNameStatus } from '@keystow/core/vaults'
 import { t } from '@lingui/core/macro'
 import { type ReactNode, useState } from 'react'
 import { useForm } from '../../../components/forms/useForm'
@@ -8,7 +9,7 @@ import { useVaultSetup } from '../useVaultSetup'
 import { useLocationChoices, useNameStatus } from '../useWizardRequests'
 import { getInitialValues, STEPS, type Step, toVaultInput, validateStep } from '../vaultForm'
 import { LocationStep } from './LocationStep'
-import { describeNameConflict, NameStep } from './NameStep'
+import { NameStep } from './NameStep'
 import { OptionsStep } from './OptionsStep'
 import { ReviewStep } from './ReviewStep'
 import { SetupProgress } from './SetupProgress'
@@ -16,8 +17,8 @@ import { SetupProgress } from './SetupProgress'
 function getStepTexts(step: Step): { title: string; description?: string } {
   return {
     location: {
-      title: t`Choose where it lives`,
-      description: t`Pick a region near the apps that will use the vault. The region can't be changed later.`,
+      title: t`New vault`,
+      description: t`Choose where it lives. Pick a region near your apps, because the region can't be changed later.`,
     },
     name: {
       title: t`Name your vault`,
@@ -57,11 +58,11 @@ export function VaultWizard({ subscriptions }: { subscriptions: readonly Subscri
 
   if (setup) return <SetupProgress setup={setup} status={status} onChangeAnswers={changeAnswers} />
 
-  const isNameRefused = step === 'name' && (nameStatus.isLoading || describeNameConflict(nameStatus.data) !== undefined)
+  const isNameUsable = !nameStatus.isLoading && (!nameStatus.data || isUsableNameStatus(nameStatus.data))
   const next =
     step === 'review'
       ? { label: t`Create vault`, isWrite: true, isDisabled: !input, onPress: () => input && start(input) }
-      : { label: t`Continue`, isDisabled: isNameRefused, onPress: form.submitForm }
+      : { label: t`Continue`, isDisabled: step === 'name' && !isNameUsable, onPress: form.submitForm }
 
   return (
     <WizardScreen
