@@ -2,7 +2,7 @@ import { getModulusBitCount, getThumbprint, readImportFile } from '@keystow/core
 
 /** Returns what the app's importer makes of a certificate file. The result holds no key material. */
 export async function describeCertificateImport(bytes: Uint8Array, password?: string): Promise<object> {
-  const { value, problem } = await readImportFile({ crypto }, bytes, password)
+  const { value, problem } = await readImportFile({ crypto }, bytes, password ?? '')
   if (!value) return { outcome: 'reject', errorCode: problem }
 
   const { chain, privateKey } = value

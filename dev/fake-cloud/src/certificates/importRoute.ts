@@ -36,7 +36,7 @@ interface Upload {
 /** Like Azure, it refuses a PEM key that is not unencrypted PKCS #8, and a PEM chain that does not start with the leaf. */
 async function readUpload({ state, body }: VaultRouteContext<ImportBody>): Promise<Upload> {
   const expectedFormat = body.policy?.secret_props?.contentType === CONTENT_TYPES.pem ? 'pem' : 'pfx'
-  const { value: contents } = await catchFileProblem(() => readFileContents(state, body.value, body.pwd))
+  const { value: contents } = await catchFileProblem(() => readFileContents(state, body.value, body.pwd ?? ''))
   const [leaf, ...issuers] = contents?.certificates ?? []
   const privateKey = contents?.format === expectedFormat ? contents.privateKey : null
   const hasAcceptedBlocks = (): boolean =>

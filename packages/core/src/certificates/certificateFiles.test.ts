@@ -59,7 +59,7 @@ describe('refusals', () => {
     ['no_certificate', KEY_BLOCK, ''],
     ['multiple_private_keys', readFixture('chain.pem') + KEY_BLOCK, ''],
     ['unrecognized_format', '%PDF-1.7', ''],
-    ['unrecognized_format', '', ''],
+    ['empty_file', '', ''],
     ['file_too_large', Buffer.alloc(1024 * 1024 + 1), ''],
   ])('%s (case %#)', async (problem, content, password) => {
     expect(await readFile(content, password)).toEqual({ problem })
@@ -95,7 +95,7 @@ describe('damaged files', () => {
     const bytes = readFixture(fileName)
     const property = fc.asyncProperty(fc.nat(bytes.length - 2), async (length) => {
       const { problem } = await readFile(bytes.subarray(0, length), FIXTURE_PASSWORD)
-      expect(problem).toMatch(/^(malformed_file|unrecognized_format|no_private_key|no_certificate)$/)
+      expect(problem).toMatch(/^(empty_file|malformed_file|unrecognized_format|no_private_key|no_certificate)$/)
     })
     await fc.assert(property, PROPERTY_OPTIONS)
   })
@@ -112,6 +112,17 @@ describe('damaged files', () => {
 })
 
 describe('progress', () => {
+  test('a PFX with many iterations asks for its password without trying the empty one', async () => {
+    const pfx = parseAsn1(toBinaryString(readFixture('rsa-aes256.pfx')))
+    pfx.value[2].value[2] = createNumber(600_000)
+    const onProgress = jest.fn()
+
+    expect(await readImportFile({ crypto, onProgress }, toBytes(encodeDer(pfx)))).toEqual({
+      problem: 'password_required',
+    })
+    expect(onProgress).not.toHaveBeenCalled()
+  })
+
   test('progress rises to 1', async () => {
     const fractions = []
     const task = { crypto, onProgress: (fraction) => fractions.push(fraction) }

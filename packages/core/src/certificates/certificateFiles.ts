@@ -33,6 +33,7 @@ export interface CertificateWithKey {
 }
 
 function toFileContent(bytes: Uint8Array): BinaryString {
+  if (bytes.length === 0) throw new CertificateFileError('empty_file')
   if (bytes.length > MAX_CERTIFICATE_FILE_BYTES) throw new CertificateFileError('file_too_large')
   return toBinaryString(bytes)
 }
@@ -51,7 +52,10 @@ async function readKeyAndChain(
   return { format: format === 'pfx' ? 'pfx' : 'pem', chain, privateKey, unrelatedCount }
 }
 
-/** Reads a file that the user wants to import. Rejects only with `cancelled`. */
+/**
+ * Reads a file that the user wants to import. Without `password` it tries the empty one, unless that would be slow.
+ * Rejects only with `cancelled`.
+ */
 export function readImportFile(
   task: CryptoTask,
   bytes: Uint8Array,
@@ -98,7 +102,7 @@ export function createPrivateExport(
   { format, password }: { format: KeyFileFormat; password: string }
 ): Promise<FileResult<Uint8Array<ArrayBuffer>>> {
   return catchFileProblem(async () => {
-    const certificate = await readKeyAndChain({ crypto: task.crypto }, secretValue)
+    const certificate = await readKeyAndChain({ crypto: task.crypto }, secretValue, '')
     const protection = {
       scheme: 'aes',
       password: encodePassword(password),

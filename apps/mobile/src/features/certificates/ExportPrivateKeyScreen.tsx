@@ -65,7 +65,10 @@ export function ExportPrivateKeyScreen({ vault, item: { name } }: ItemScreenProp
     setProblem(undefined)
     if (!(await authenticate(t`Export the private key of ${name}`))) return
     const result = await task.run(async (cryptoTask) => {
-      const secret = await api.secrets.getValue(vault, { name }, { signal: cryptoTask.signal })
+      const options = { signal: cryptoTask.signal }
+      // The certificate's secret has the same name and version.
+      const { metadata } = await api.certificates.get(vault, { name }, options)
+      const secret = await api.secrets.getValue(vault, metadata, options)
       return createPrivateExport(cryptoTask, secret.value, { format, password })
     })
     if (!result.value) return setProblem(result.problem)

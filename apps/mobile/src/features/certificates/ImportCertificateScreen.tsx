@@ -114,14 +114,7 @@ export function ImportCertificateScreen({ vault }: { vault: KnownVault }): React
         />
       )
     if (!needsPassword) return <Button label={t`Choose file`} isLoading={pick.isPending} onPress={pick.run} />
-    return (
-      <Button
-        label={t`Open file`}
-        isDisabled={password === ''}
-        isLoading={unlock.isPending}
-        onPress={() => unlock.run(password)}
-      />
-    )
+    return <Button label={t`Open file`} isLoading={unlock.isPending} onPress={() => unlock.run(password)} />
   }
 
   return (
@@ -136,7 +129,7 @@ export function ImportCertificateScreen({ vault }: { vault: KnownVault }): React
         <PasswordField
           label={t`File password`}
           hint={t`It opens the file on this device and isn't sent anywhere.`}
-          error={problem === 'wrong_password' ? describeFileProblem(problem).title : undefined}
+          error={problem && describeFileProblem(problem).title}
           returnKeyType="go"
           value={password}
           onChangeText={setPassword}

@@ -4,6 +4,7 @@ import { msg } from '@lingui/core/macro'
 import { i18n } from '../../locales/i18n'
 
 const PROBLEM_TEXTS: Record<FileProblem, Record<'title' | 'message', MessageDescriptor>> = {
+  empty_file: { title: msg`This file is empty`, message: msg`Download or export it again, and choose the new copy.` },
   file_too_large: {
     title: msg`This file is over 1 MB`,
     message: msg`A certificate file is usually a few kilobytes. Check that you chose the right one.`,

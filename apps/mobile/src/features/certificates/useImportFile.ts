@@ -26,22 +26,24 @@ export function useImportFile(onOpened: (certificate: CertificateWithKey) => voi
   const task = useCryptoTask()
   const [state, setState] = useState<FileState>({})
 
-  async function openFile(file: PickedFile, password: string): Promise<void> {
+  async function openFile(file: PickedFile, password?: string): Promise<void> {
     const { value: certificate, problem } = await task.run((cryptoTask) =>
       readImportFile(cryptoTask, file.bytes, password)
     )
+    const needsPassword = problem === 'password_required' || problem === 'wrong_password'
+    // A password that the user has not been asked for yet is not a problem.
     setState({
       file,
       certificate,
-      problem,
-      needsPassword: problem === 'password_required' || problem === 'wrong_password',
+      needsPassword,
+      problem: needsPassword && password === undefined ? undefined : problem,
     })
     if (certificate) onOpened(certificate)
   }
 
   const pick = useAction(async () => {
     const picked = await pickCertificateFile(files)
-    if (picked?.value) await openFile(picked.value, '')
+    if (picked?.value) await openFile(picked.value)
     else if (picked) setState({ problem: picked.problem })
   })
 

@@ -1,6 +1,7 @@
 import { isVaultError } from '../../http/VaultError'
 
 export type FileProblem =
+  | 'empty_file'
   | 'file_too_large'
   | 'unrecognized_format'
   | 'malformed_file'

@@ -45,8 +45,10 @@ function toBigInt(magnitude: BinaryString): bigint {
 
 function isConsistent(fields: RsaFields<BinaryString>): boolean {
   const { n, e, d, p, q, dp, dq, qi } = mapRsaFields((name) => toBigInt(fields[name]))
-  const hasInverseExponents = (e * dp) % (p - 1n) === 1n && (e * dq) % (q - 1n) === 1n
-  return p * q === n && d % (p - 1n) === dp && d % (q - 1n) === dq && (qi * q) % p === 1n && hasInverseExponents
+  const one = BigInt(1)
+  const fitsPrime = (exponent: bigint, prime: bigint): boolean =>
+    d % (prime - one) === exponent && (e * exponent) % (prime - one) === one
+  return p * q === n && fitsPrime(dp, p) && fitsPrime(dq, q) && (qi * q) % p === one
 }
 
 function readPkcs1Key(node: Asn1): PrivateKey {

@@ -52,14 +52,18 @@ async function readPemKey(
 }
 
 /** Detects the format by content: PEM, or PKCS #12, PKCS #7 or a certificate as binary or as bare base64. */
-export async function readFileContents(task: CryptoTask, content: BinaryString, password = ''): Promise<FileContents> {
+export async function readFileContents(
+  task: CryptoTask,
+  content: BinaryString,
+  password?: string
+): Promise<FileContents> {
   const text = toPemText(content)
   const blocks = parsePem(text)
   if (blocks.length > 0) {
     const certificates = blocks
       .filter(({ label }) => CERTIFICATE_LABEL_PATTERN.test(label))
       .flatMap(({ der }) => readCertificates(der))
-    return { format: 'pem', certificates, privateKey: await readPemKey(task, blocks, password) }
+    return { format: 'pem', certificates, privateKey: await readPemKey(task, blocks, password ?? '') }
   }
 
   const der = content.startsWith(SEQUENCE_TAG) ? content : parseBase64(text)

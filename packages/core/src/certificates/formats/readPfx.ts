@@ -2,6 +2,7 @@ import type { BinaryString } from './bytes'
 import { type CryptoTask, createSubtask } from './cryptoTask'
 import type { FileContents } from './fileContents'
 import { CertificateFileError } from './fileProblem'
+import { readDerivationParameters } from './keyDerivation'
 import { OIDS } from './oids'
 import { type EncodedPassword, tryPassword } from './password'
 import { decryptWithPassword } from './passwordEncryption'
@@ -12,6 +13,9 @@ import { parseCertificate } from './x509'
 
 /** Tools write one to three. Each can ask for a key derivation of its own. */
 const MAX_SAFE_COUNT = 8
+
+/** Above this count, finding out that the empty password is wrong takes seconds. */
+const MAX_GUESS_ITERATIONS = 10_000
 
 type SafeBag = ReturnType<typeof readTypedValue>
 
@@ -60,13 +64,16 @@ async function readKeyBag(task: CryptoTask, bags: SafeBag[], password: EncodedPa
 }
 
 /** Reads a PKCS #12 file. node-forge's reader handles neither EC certificates nor non-ASCII passwords with AES. */
-export function readPfx(task: CryptoTask, node: Asn1, passwordText: string): Promise<FileContents> {
+export function readPfx(task: CryptoTask, node: Asn1, passwordText: string | undefined): Promise<FileContents> {
   const [, authSafe, macData] = readChildren(node)
   const { oid, value } = readTypedValue(authSafe)
   if (oid !== OIDS.data) throw new CertificateFileError('unsupported_encryption')
   const content = readContent(value)
+  const macIterationCount = macData ? readDerivationParameters(readChildren(macData).slice(1)).iterationCount : 0
+  if (passwordText === undefined && macIterationCount > MAX_GUESS_ITERATIONS)
+    throw new CertificateFileError('password_required')
 
-  return tryPassword(passwordText, async (password) => {
+  return tryPassword(passwordText ?? '', async (password) => {
     if (macData) await verifyMac(createSubtask(task, 0, 3), macData, content, password)
     const bags = await readBags(createSubtask(task, 1, 3), content, password)
     const certificates = bags
