@@ -20,6 +20,19 @@ test('certificate detail, export and policy', async ({ app }) => {
   await app.capture('certificate-version')
 })
 
+test('certificate that cannot be read', async ({ app }) => {
+  await app.signIn(`${VAULT_URL}?tab=certificates`)
+  await app.getText('settlement-example-com').waitFor()
+  await app.capture('certificate-list')
+  await app.controlFakes(({ clouds }) => clouds.commercial.faults.add({ type: 'unreachable' }))
+  await app.pressRow('settlement-example-com')
+  await app.capture('certificate-unreachable')
+  await app.controlFakes(({ clouds }) => clouds.commercial.faults.clear())
+  await app.press('Try again')
+  await app.getText('Policy').scrollIntoViewIfNeeded()
+  await app.capture('certificate-not-exportable')
+})
+
 test('certificate requests', async ({ app, page }) => {
   await app.signIn(`${VAULT_URL}/certificates/partners-example-com`)
   await app.getText('Policy').waitFor()

@@ -38,7 +38,13 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks())
 
 test('a launch deletes the files that a crash left, and no others', () => {
-  const paths = ['cache/exports/id/a', 'cache/DocumentPicker/b', 'app/tmp/app.id-Inbox/c', 'app/tmp/other', 'cache/other']
+  const paths = [
+    'cache/exports/id/a',
+    'cache/DocumentPicker/b',
+    'app/tmp/app.id-Inbox/c',
+    'app/tmp/other',
+    'cache/other',
+  ]
   for (const path of paths) mockDisk.set(path, '')
   createDeviceFiles()
   expect([...mockDisk.keys()]).toEqual(['app/tmp/other', 'cache/other'])

@@ -8,12 +8,12 @@ import {
 } from '@keystow/core/certificates'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
+import { useReloadingRequest } from '../../components/hooks/useReloadingRequest'
 import type { Request } from '../../components/hooks/useRequest'
 import type { ItemScreenProps } from '../../components/navigation/ItemRoute'
 import { recordCurrentVersion } from '../../stores/currentVersions'
 import { useScope } from '../../stores/useScope'
 import { isAwaitingReply } from './labels'
-import { useFocusedRequest } from './useFocusedRequest'
 
 const POLL_INTERVAL_MS = 2000
 
@@ -30,7 +30,7 @@ export function useCertificate({ vault, item }: ItemScreenProps): Request<Certif
   const isFocused = useIsFocused()
   const { name } = item
 
-  const request = useFocusedRequest(getItemKey(item), async (signal) => {
+  const request = useReloadingRequest(getItemKey(item), async (signal) => {
     // In this order, a completed operation never comes with the version before it.
     const operation = await scope.api.certificates.findOperation(vault, name, { signal })
     const { metadata, encodedCertificate, policy } = await scope.api.certificates.get(vault, { name }, { signal })

@@ -1,3 +1,4 @@
+import { isConsistentRsaKey, RSA_MEMBERS } from '../../keys/keyConsistency'
 import { type BinaryString, toBinaryString, toHex } from './bytes'
 import { CertificateFileError } from './fileProblem'
 import { OIDS } from './oids'
@@ -23,42 +24,33 @@ import {
   encodeDer,
 } from './writeAsn1'
 
-/** In the order of PKCS #1, with the names of JSON Web Key. */
-export const RSA_FIELDS = ['n', 'e', 'd', 'p', 'q', 'dp', 'dq', 'qi'] as const
-
-/** 16,384 bits. The limit bounds the cost of `isConsistent`. */
+/** 16,384 bits. The limit bounds the cost of `isConsistentRsaKey`. */
 const MAX_RSA_FIELD_BYTES = 2048
 
-type RsaFields<Value> = Record<(typeof RSA_FIELDS)[number], Value>
+type RsaFields<Value> = Record<(typeof RSA_MEMBERS)[number], Value>
 
 export type PrivateKey = (RsaPublicKey & RsaFields<BinaryString>) | (EcPublicKey & { d: BinaryString })
 
 export function mapRsaFields<Value>(
-  getValue: (name: (typeof RSA_FIELDS)[number], index: number) => Value
+  getValue: (name: (typeof RSA_MEMBERS)[number], index: number) => Value
 ): RsaFields<Value> {
-  return Object.fromEntries(RSA_FIELDS.map((name, index) => [name, getValue(name, index)])) as RsaFields<Value>
+  return Object.fromEntries(RSA_MEMBERS.map((name, index) => [name, getValue(name, index)])) as RsaFields<Value>
 }
 
 function toBigInt(magnitude: BinaryString): bigint {
   return BigInt(`0x0${toHex(magnitude)}`)
 }
 
-function isConsistent(fields: RsaFields<BinaryString>): boolean {
-  const { n, e, d, p, q, dp, dq, qi } = mapRsaFields((name) => toBigInt(fields[name]))
-  const one = BigInt(1)
-  const fitsPrime = (exponent: bigint, prime: bigint): boolean =>
-    d % (prime - one) === exponent && (e * exponent) % (prime - one) === one
-  return p * q === n && fitsPrime(dp, p) && fitsPrime(dq, q) && (qi * q) % p === one
-}
-
+/** `RSA_MEMBERS` is in the order of PKCS #1. */
 function readPkcs1Key(node: Asn1): PrivateKey {
   const [, ...integers] = readChildren(node)
   const fields = mapRsaFields((_name, index) => readUnsignedInteger(integers[index]))
-  const isMultiPrime = integers.length > RSA_FIELDS.length
+  const isMultiPrime = integers.length > RSA_MEMBERS.length
   if (isMultiPrime || Object.values(fields).some((field) => field.length > MAX_RSA_FIELD_BYTES)) {
     throw new CertificateFileError('unsupported_key_type')
   }
-  if (!isConsistent(fields)) throw new CertificateFileError('malformed_file')
+  if (!isConsistentRsaKey(mapRsaFields((name) => toBigInt(fields[name]))))
+    throw new CertificateFileError('malformed_file')
   return { type: 'RSA', ...fields }
 }
 
@@ -88,7 +80,7 @@ export function readPrivateKey(node: Asn1): PrivateKey {
 export function encodePkcs8(key: PrivateKey): BinaryString {
   const innerKey =
     key.type === 'RSA'
-      ? createSequence(createNumber(0), ...RSA_FIELDS.map((name) => createUnsignedInteger(key[name])))
+      ? createSequence(createNumber(0), ...RSA_MEMBERS.map((name) => createUnsignedInteger(key[name])))
       : createSequence(createNumber(1), createOctetString(key.d), createTagged(1, [createBitString(key.point)]))
   return encodeDer(createSequence(createNumber(0), createKeyAlgorithm(key), createOctetString(encodeDer(innerKey))))
 }

@@ -2,14 +2,14 @@ import type { KnownVault } from '@keystow/core'
 import { useLingui } from '@lingui/react/macro'
 import ContactIcon from 'lucide-react-native/icons/contact'
 import type { ReactNode } from 'react'
+import { useReloadingRequest } from '../../../components/hooks/useReloadingRequest'
 import { useScope } from '../../../stores/useScope'
 import { EditableListScreen } from '../components/EditableListScreen'
-import { useFocusedRequest } from '../useFocusedRequest'
 
 export function ContactListScreen({ vault }: { vault: KnownVault }): ReactNode {
   const { t } = useLingui()
   const { api } = useScope()
-  const request = useFocusedRequest(vault.name, async (signal) => {
+  const request = useReloadingRequest(vault.name, async (signal) => {
     const contacts = await api.certificates.listContacts(vault, { signal })
     return contacts.map(({ email, name, phone }) => ({
       id: email,

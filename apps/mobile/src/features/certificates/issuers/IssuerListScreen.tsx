@@ -2,14 +2,14 @@ import type { KnownVault } from '@keystow/core'
 import { useLingui } from '@lingui/react/macro'
 import BuildingIcon from 'lucide-react-native/icons/building-2'
 import type { ReactNode } from 'react'
+import { useReloadingRequest } from '../../../components/hooks/useReloadingRequest'
 import { useScope } from '../../../stores/useScope'
 import { EditableListScreen } from '../components/EditableListScreen'
-import { useFocusedRequest } from '../useFocusedRequest'
 
 export function IssuerListScreen({ vault }: { vault: KnownVault }): ReactNode {
   const { t } = useLingui()
   const { api } = useScope()
-  const request = useFocusedRequest(vault.name, async (signal) => {
+  const request = useReloadingRequest(vault.name, async (signal) => {
     const issuers = await api.certificates.listIssuers(vault, { signal })
     return issuers.map(({ name, provider }) => ({ id: name, title: name, subtitle: provider }))
   })

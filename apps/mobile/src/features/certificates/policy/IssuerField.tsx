@@ -6,15 +6,15 @@ import { router } from 'expo-router'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { summarizeError } from '../../../components/errors/describeError'
+import { useReloadingRequest } from '../../../components/hooks/useReloadingRequest'
 import { getVaultHref } from '../../../components/navigation/navigation'
 import { useScope } from '../../../stores/useScope'
 import { getIssuerLabel } from '../labels'
-import { useFocusedRequest } from '../useFocusedRequest'
 import type { PolicyFieldsProps } from './policyForm'
 
 export function IssuerField({ vault, form }: PolicyFieldsProps & { vault: KnownVault }): ReactNode {
   const { api } = useScope()
-  const issuers = useFocusedRequest(vault.name, (signal) => api.certificates.listIssuers(vault, { signal }))
+  const issuers = useReloadingRequest(vault.name, (signal) => api.certificates.listIssuers(vault, { signal }))
   const { issuerName } = form.values
   const toOption = (value: string, description?: string): Option<string> => ({
     value,
