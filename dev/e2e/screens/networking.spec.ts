@@ -32,7 +32,7 @@ test('firewall', async ({ app }) => {
   await app.typeText('Addresses or ranges', '203.0.113.64/27, 10.0.0.4\n2001:db8::1')
   await app.press('Add')
   await app.capture('networking-firewall-add')
-  await app.press('Add the 1 valid entry')
+  await app.press('Add the valid entry')
   await app.capture('networking-firewall-addresses')
   await app.press(/^Subnets/, 'tab')
   await app.press('Add a subnet: Choose')

@@ -25,20 +25,28 @@ export interface EndpointDnsPlan {
   zone: ResourceReference
 }
 
+async function hasLiveConnection(api: VaultApi, endpoint: ResourceReference, vaultId: string): Promise<boolean> {
+  const connections = await api.network.listConnections({ id: vaultId, tenantId: endpoint.tenantId })
+  return connections.some(
+    ({ endpointId, status }) =>
+      isSameResourceId(endpointId ?? '', endpoint.id) && (status === 'Approved' || status === 'Pending')
+  )
+}
+
 async function ensureEndpoint(api: VaultApi, reference: ResourceReference, input: EndpointInput): Promise<void> {
   const existing = await catchNotFound(api.network.getEndpoint(reference))
-  if (existing) {
-    const isSameTarget = existing.targetIds.some((id) => isSameResourceId(id, input.vaultId))
-    if (!isSameTarget || !isSameResourceId(existing.subnetId, input.subnetId)) throw new VaultError('alreadyExists')
+  if (!existing) return api.network.setEndpoint(reference, input)
+  const isSameTarget = existing.targetIds.some((id) => isSameResourceId(id, input.vaultId))
+  if (!isSameTarget || !isSameResourceId(existing.subnetId, input.subnetId)) throw new VaultError('alreadyExists')
 
-    let { provisioningState } = existing
-    await pollUntil(async () => {
-      provisioningState = (await api.network.getEndpoint(reference)).provisioningState
-      return provisioningState !== 'Updating'
-    })
-    if (provisioningState === 'Succeeded') return
-  }
-  await api.network.setEndpoint(reference, input)
+  let { provisioningState } = existing
+  await pollUntil(async () => {
+    provisioningState = (await api.network.getEndpoint(reference)).provisioningState
+    return provisioningState !== 'Updating'
+  })
+  if (provisioningState !== 'Succeeded') return api.network.setEndpoint(reference, input)
+  // An endpoint outlives its removed connection, and cannot be connected again.
+  if (!(await hasLiveConnection(api, reference, input.vaultId))) throw new VaultError('alreadyExists')
 }
 
 async function ensureZone(api: VaultApi, { zone }: EndpointDnsPlan): Promise<void> {

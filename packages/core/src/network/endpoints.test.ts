@@ -55,6 +55,14 @@ describe('creation', () => {
     expect([error.kind, countWrites()]).toEqual(['alreadyExists', 0])
   })
 
+  test('does not report an endpoint whose connection was removed as created', async () => {
+    const { api, vault, planStages } = setUpCreation()
+    await settle(runStages(planStages('pep-new')))
+    await settle(api.network.deleteConnection({ ...vault, id: `${vault.id}/privateEndpointConnections/pep-new` }))
+
+    expect((await settle(runStages(planStages('pep-new')))).error.kind).toBe('alreadyExists')
+  })
+
   describe.each([
     ['endpoint', /privateEndpoints\/pep-new$/],
     ['zone', /azure\.net$/],

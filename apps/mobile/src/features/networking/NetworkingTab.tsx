@@ -63,7 +63,10 @@ export function NetworkingTab({ vault }: { vault: Vault }): ReactNode {
     )
   }
 
-  const { rules, connections } = request.data
+  const { rules } = request.data
+  const connections = [...request.data.connections].sort(
+    (first, second) => Number(second.status === 'Pending') - Number(first.status === 'Pending')
+  )
   return (
     <ScrollPane onRefresh={refreshTab}>
       {request.error && !isOffline && <ErrorNotice tone="warning" error={request.error} onRetry={refreshTab} />}

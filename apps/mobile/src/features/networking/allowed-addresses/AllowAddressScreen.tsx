@@ -113,12 +113,15 @@ export function AllowAddressScreen({ vault }: { vault: Vault }): ReactNode {
         </InfoRow>
         <InfoRow label={t`New rule`} isMonospace>{`${address}/32`}</InfoRow>
       </RowGroup>
-      <MessageBox
-        tone="warning"
-        title={t`This address may be shared`}
-        message={t`A mobile carrier or public Wi-Fi gives one address to many people. They would all pass the firewall, but would still need a role to read anything.`}
-      />
-      {(allow.isPending || isSaved) && <AllowProgress allow={allow} isSaved={isSaved} />}
+      {allow.isPending || isSaved ? (
+        <AllowProgress allow={allow} isSaved={isSaved} />
+      ) : (
+        <MessageBox
+          tone="warning"
+          title={t`This address may be shared`}
+          message={t`A mobile carrier or public Wi-Fi gives one address to many people. They would all pass the firewall, but would still need a role to read anything.`}
+        />
+      )}
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import { getResourceIdSegment } from '@keystow/core'
 import { changeLink, type LinkChange, type NetworkLink } from '@keystow/core/dns'
 import { getResourceName } from '@keystow/core/network'
 import {
@@ -19,6 +20,7 @@ import LinkIcon from 'lucide-react-native/icons/link'
 import TrashIcon from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
 import { ActionNotice, ErrorNotice, RequestFallback } from '../../../components/errors/ErrorViews'
+import { joinDetails } from '../../../components/format/labels'
 import { useAction } from '../../../components/hooks/useAction'
 import type { Request } from '../../../components/hooks/useRequest'
 import { useIsOffline, useScope } from '../../../stores/useScope'
@@ -77,7 +79,10 @@ export function LinkList({ zone, request }: { zone: ZoneReference; request: Requ
         <ListRow
           icon={LinkIcon}
           title={name}
-          subtitle={t`To ${networkName}`}
+          subtitle={joinDetails(
+            networkName !== name && networkName,
+            getResourceIdSegment(link.networkId, 'resourceGroups')
+          )}
           trailing={save.isPending && pendingLinkId === link.id && <Spinner />}
           action={
             <IconButton

@@ -56,7 +56,7 @@ export function ConflictDetails({ conflict: { expected, current } }: { conflict:
     detail: t`The records and the TTL are the same.`,
   } as const
   return (
-    <Section title={t`Their change`}>
+    <Section title={expected ? t`Their change` : t`Their version`}>
       <ChangeList changes={changes.length > 0 ? changes : [metadataChange]} />
     </Section>
   )

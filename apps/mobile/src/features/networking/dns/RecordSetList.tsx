@@ -29,8 +29,10 @@ function RecordSetRow({ recordSet, onPress }: { recordSet: RecordSet; onPress():
   return (
     <ListRow
       leading={
-        <XStack minW={64}>
-          <Badge tone="accent" label={recordSet.type} />
+        <XStack minW={56} minH={40} px="1" justify="center" rounded="small" backgroundColor="accentTint">
+          <Text variant="badge" color="accent">
+            {recordSet.type}
+          </Text>
         </XStack>
       }
       title={recordSet.name}

@@ -25,6 +25,7 @@ export function ZoneScreen({ vault }: { vault: Vault }): ReactNode {
   const isOffline = useIsOffline()
   const confirm = useConfirm()
   const showToast = useToast()
+  // Unlike `goBack`, it does nothing once the user has left during the deletion.
   const leaveScreen = useDiscardGuard(false)
   const zone = useRouteZone(vault)
   const [tab, setTab] = useState<ZoneTab>('recordSets')

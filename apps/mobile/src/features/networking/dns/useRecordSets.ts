@@ -39,9 +39,10 @@ export function useRecordSets(zone: ResourceReference): Request<readonly RecordS
   const changes = useStore(changeStore, (state) => state[zone.id] ?? NO_CHANGES)
 
   const request = useRequest<readonly RecordSetEntry[]>(zone.id, async (signal, reportPartial) => {
-    changeStore.setState({ [zone.id]: NO_CHANGES })
     let entries: RecordSetEntry[] = []
     for await (const page of scope.api.dns.listRecordSets(zone, { signal })) {
+      // Kept until the first page, because a failed reload leaves the earlier list on the screen.
+      if (entries.length === 0) changeStore.setState({ [zone.id]: NO_CHANGES })
       entries = entries.concat(indexRecordSets(page))
       reportPartial(entries)
     }

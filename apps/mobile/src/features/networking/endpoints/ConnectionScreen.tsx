@@ -146,7 +146,7 @@ function ConnectionEditor({ vault, connection }: ConnectionProps): ReactNode {
       {connection.status === 'Approved' && <EndpointDnsSection vault={vault} connection={connection} />}
       {buttons.length > 0 && (
         <TextField
-          label={t`Reason`}
+          label={canApprove ? t`Reason` : t`Reason to reject`}
           hint={t`The endpoint's owner sees it.`}
           error={lastChange === 'Rejected' && description === '' ? t`Say why you reject it.` : undefined}
           counter={`${reason.length} / ${MAX_REASON_LENGTH}`}

@@ -33,6 +33,12 @@ function toSubnetOption({ id, label, addressPrefixes, network, isDelegated }: La
   return { value: id, label, description, isDisabled: isDelegated }
 }
 
+function describeEndpointLocation(vault: Vault, subnet: LabeledSubnet): string {
+  const { resourceGroup } = getEndpointGroup(vault, subnet)
+  const region = formatRegion(subnet.network.location)
+  return t`The endpoint is created in ${resourceGroup}, ${region}.`
+}
+
 export function EndpointFields({ vault, form, subnets, vaultZones }: EndpointFieldsProps): ReactNode {
   const zoneName = useScope().cloud.privateDnsZoneName
   const { getSubscriptionName } = useTenantSubscriptions(vault)
@@ -77,9 +83,7 @@ export function EndpointFields({ vault, form, subnets, vaultZones }: EndpointFie
       <TextField label={t`Name`} {...bindTextField(form, 'name')} />
       <SearchableSelectField
         label={t`Subnet`}
-        hint={
-          subnet && joinDetails(getEndpointGroup(vault, subnet).resourceGroup, formatRegion(subnet.network.location))
-        }
+        hint={subnet && describeEndpointLocation(vault, subnet)}
         error={getFieldError(form, 'subnetId')}
         emptyMessage={t`You can't see any subnet in this organisation.`}
         options={subnets.map(toSubnetOption)}

@@ -84,7 +84,7 @@ function AddressForm({ text: initialText, existingRules, onTextChange, onAdd }: 
       {refusedList && <RefusalNotice entries={refusedList.refusedEntries} />}
       {refusedList && validCount > 0 ? (
         <Button
-          label={plural(validCount, { one: 'Add the # valid entry', other: 'Add the # valid entries' })}
+          label={plural(validCount, { one: 'Add the valid entry', other: 'Add the # valid entries' })}
           onPress={() => onAdd(refusedList.ipRules)}
         />
       ) : (

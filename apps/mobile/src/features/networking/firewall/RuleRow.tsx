@@ -5,7 +5,7 @@ import TrashIcon from 'lucide-react-native/icons/trash'
 import UndoIcon from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
 
-interface RuleRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'children'> {
+interface RuleRowProps extends Pick<ListRowProps, 'subtitle' | 'children'> {
   /** An entry of the list that `change` describes. */
   rule: string
   title: string
@@ -20,10 +20,9 @@ export function RuleRow({ rule, title, change, onRemove, onRestore, ...rowProps 
   if (change.removed.includes(rule)) {
     return (
       <ListRow
-        icon={rowProps.icon}
-        tone="danger"
         title={title}
-        subtitle={t`Removed when you save`}
+        subtitle={t`Applies until you save`}
+        status={<Badge tone="danger" label={t`Removed`} />}
         action={<IconButton variant="plain" icon={UndoIcon} label={t`Keep ${title}`} onPress={onRestore} />}
       />
     )
