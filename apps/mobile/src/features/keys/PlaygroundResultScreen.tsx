@@ -66,10 +66,12 @@ interface PlaygroundResultScreenProps {
   run: CompletedRun
   /** Returns to the form, which then holds `input`. */
   onEdit(input: PlaygroundInput): void
+  /** As `onEdit`, with the input of the inverse operation. */
+  onCarry(input: PlaygroundInput): void
 }
 
 /** Replaces the form, so that the result is in view on a small phone. */
-export function PlaygroundResultScreen({ run, onEdit }: PlaygroundResultScreenProps): ReactNode {
+export function PlaygroundResultScreen({ run, onEdit, onCarry }: PlaygroundResultScreenProps): ReactNode {
   const { t } = useLingui()
   const { base64 } = useServices()
   const { keyVersion, input, result } = run
@@ -92,7 +94,7 @@ export function PlaygroundResultScreen({ run, onEdit }: PlaygroundResultScreenPr
       subtitle={keyVersion.metadata.name}
       footer={
         isInverseAvailable
-          ? [editButton, <Button key="inverse" label={t`${inverseLabel} this`} onPress={() => onEdit(inverseInput)} />]
+          ? [editButton, <Button key="inverse" label={t`${inverseLabel} this`} onPress={() => onCarry(inverseInput)} />]
           : editButton
       }
     >

@@ -18,6 +18,7 @@ import { VersionField } from './components/VersionField'
 import { useKeyVersion } from './keyRequests'
 import { PlaygroundResultScreen } from './PlaygroundResultScreen'
 import { fitInputToKey, INITIAL_INPUT, validateInput } from './playgroundForm'
+import { useClearOnExit } from './useClearOnExit'
 import { usePlaygroundRun } from './usePlaygroundRun'
 
 export function PlaygroundScreen({ vault, item }: ItemScreenProps): ReactNode {
@@ -47,7 +48,17 @@ export function PlaygroundScreen({ vault, item }: ItemScreenProps): ReactNode {
     playground.clearResult()
   }
 
-  if (playground.completedRun) return <PlaygroundResultScreen run={playground.completedRun} onEdit={editInput} />
+  const clearInputOnExit = useClearOnExit(() => editInput({ ...form.values, text: '' }))
+
+  function carryOutput(values: PlaygroundInput): void {
+    // Plaintext stays as guarded in the input field as it was in the result.
+    if (playground.completedRun?.result.type === 'plaintext') clearInputOnExit()
+    editInput(values)
+  }
+
+  if (playground.completedRun) {
+    return <PlaygroundResultScreen run={playground.completedRun} onEdit={editInput} onCarry={carryOutput} />
+  }
   return (
     <Screen
       title={t`Playground`}

@@ -176,4 +176,17 @@ describe('playground', () => {
 
     expect(screen.queryByText('hi', { includeHiddenElements: true })).not.toBeOnTheScreen()
   })
+
+  test('plaintext that was carried into the input is cleared when the user leaves the app', async () => {
+    await openPlayground()
+    await prepareDecryption('hi')
+    await press('Run')
+    await press('Encrypt this')
+    expect(screen.getByLabelText('Plaintext')).toHaveDisplayValue('hi')
+
+    await setAppState('background')
+    await setAppState('active')
+
+    expect(screen.getByLabelText('Plaintext')).toHaveDisplayValue('')
+  })
 })

@@ -18,7 +18,7 @@ function summarizePolicy({ data: policy, error }: Request<RotationPolicy>, item:
   const rotation = getRotationTimeline(policy, item).find(({ type }) => type === 'rotation')
   if (!rotation) return describeRotation(policy)
   const date = formatDate(rotation.time)
-  return joinDetails(describeRotation(policy), rotation.time < now ? t`due now` : t`next on ${date}`)
+  return joinDetails(describeRotation(policy), rotation.time < now ? t`due now` : t`next ${date}`)
 }
 
 export function RotationPolicyRow({ item, request }: { item: VaultItem; request: Request<RotationPolicy> }): ReactNode {
