@@ -6,11 +6,13 @@ export const EC_MEMBERS = ['x', 'y', 'd'] as const
 type RsaNumbers = Record<(typeof RSA_MEMBERS)[number], bigint>
 type EcNumbers = Record<(typeof EC_MEMBERS)[number], bigint>
 
+const ONE = BigInt(1)
+
 /** Checks the relations of RFC 8017, section 3.2, so that a change to any one number is detected. */
 export function isConsistentRsaKey({ n, e, d, p, q, dp, dq, qi }: RsaNumbers): boolean {
   const matchesPrime = (prime: bigint, exponent: bigint): boolean =>
-    prime > 2n && d % (prime - 1n) === exponent && (e * exponent) % (prime - 1n) === 1n
-  return p * q === n && matchesPrime(p, dp) && matchesPrime(q, dq) && (qi * q) % p === 1n
+    prime > ONE && d % (prime - ONE) === exponent && (e * exponent) % (prime - ONE) === ONE
+  return p * q === n && matchesPrime(p, dp) && matchesPrime(q, dq) && (qi * q) % p === ONE
 }
 
 /** True when `x` and `y` are the public point of `d`. */
