@@ -10,6 +10,7 @@ import SignpostIcon from 'lucide-react-native/icons/signpost'
 import type { ReactNode } from 'react'
 import { describeError } from '../../components/errors/describeError'
 import { ErrorNotice, RequestFallback } from '../../components/errors/ErrorViews'
+import { useReloadingRequest } from '../../components/hooks/useReloadingRequest'
 import { useInventory } from '../../stores/useInventory'
 import { useIsOffline, useScope } from '../../stores/useScope'
 import { AllowedAddressReminder } from './allowed-addresses/AllowedAddressReminder'
@@ -18,7 +19,6 @@ import { ScrollPane } from './components/ScrollPane'
 import { ConnectionRow } from './endpoints/ConnectionRow'
 import { useEndpointDns } from './endpoints/useEndpointDns'
 import { getNetworkingHref } from './networkingHrefs'
-import { useReloadingRequest } from './useReloadingRequest'
 
 function BlockedNotice({ vaultName }: { vaultName: string }): ReactNode {
   const error = useInventory((state) => getVaultError(getVaultLists(state, vaultName)))

@@ -10,11 +10,11 @@ import SignpostIcon from 'lucide-react-native/icons/signpost'
 import { type ReactNode, useState } from 'react'
 import { ErrorNotice, RequestFallback } from '../../../components/errors/ErrorViews'
 import { joinDetails } from '../../../components/format/labels'
+import { useReloadingRequest } from '../../../components/hooks/useReloadingRequest'
 import { WriteButton } from '../../../components/navigation/FormScreen'
 import { Screen } from '../../../components/navigation/Screen'
 import { useScope } from '../../../stores/useScope'
 import { getNetworkingHref, getZoneHref } from '../networkingHrefs'
-import { useReloadingRequest } from '../useReloadingRequest'
 import { useTenantSubscriptions } from '../useTenantSubscriptions'
 
 function ZoneRow({ vault, zone }: { vault: Vault; zone: DnsZone }): ReactNode {

@@ -6,9 +6,9 @@ import {
   listVaultZones,
   type VaultZone,
 } from '@keystow/core/network'
+import { useReloadingRequest } from '../../../components/hooks/useReloadingRequest'
 import { type Request, useRequest } from '../../../components/hooks/useRequest'
 import { useScope } from '../../../stores/useScope'
-import { useReloadingRequest } from '../useReloadingRequest'
 import { useTenantSubscriptions } from '../useTenantSubscriptions'
 
 function useVaultZoneLoader(vault: Vault): { key: string; loadZones(signal: AbortSignal): Promise<VaultZone[]> } {
