@@ -59,7 +59,7 @@ test('assistant on a local server', async ({ app }) => {
   await app.capture('assistant-waiting')
   await app.press('Stop')
   await setModelFault(app, 'rateLimited')
-  await app.press('Try again')
+  await app.press('Ask again')
   await app.capture('assistant-error')
 
   await app.press('Provider: Local server')

@@ -2,6 +2,7 @@ import type { RemoteKind } from '@keystow/core/assistant'
 import { Button, IconButton, MessageBox, PasswordField, TextField, useConfirm, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import ListIcon from 'lucide-react-native/icons/list'
+import PlugIcon from 'lucide-react-native/icons/plug'
 import TrashIcon from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 import { bindTextField } from '../../components/forms/formHelpers'
@@ -83,16 +84,7 @@ function ServerForm({ kind }: { kind: RemoteKind }): ReactNode {
         )
       }
       accessory={notice && <MessageBox isAlert {...notice} />}
-      footer={[
-        <Button
-          key="test"
-          variant="secondary"
-          label={t`Test connection`}
-          isLoading={checks.runningCheck === 'connection'}
-          onPress={() => runWhenValid('connection', ['address', 'apiKey', 'model'])}
-        />,
-        <Button key="save" label={t`Save`} isLoading={save.isPending} onPress={form.submitForm} />,
-      ]}
+      footer={<Button label={t`Save`} isLoading={save.isPending} onPress={form.submitForm} />}
     >
       <TextField
         label={t`Address`}
@@ -122,6 +114,14 @@ function ServerForm({ kind }: { kind: RemoteKind }): ReactNode {
         label={t`Choose from the server`}
         isLoading={checks.runningCheck === 'models'}
         onPress={() => runWhenValid('models', ['address', 'apiKey'])}
+      />
+      <Button
+        variant="secondary"
+        isCompact
+        icon={PlugIcon}
+        label={t`Test connection`}
+        isLoading={checks.runningCheck === 'connection'}
+        onPress={() => runWhenValid('connection', ['address', 'apiKey', 'model'])}
       />
       <ModelSheet
         models={checks.models}

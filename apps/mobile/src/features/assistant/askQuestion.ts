@@ -73,7 +73,7 @@ export async function askQuestion(options: AskOptions): Promise<AnswerResult> {
       tokens: tokenCount,
       createdAt: services.clock.getTime(),
       baseUrl,
-      caveat: isFromModel ? describeCaveat(result.facts, now) : '',
+      caveat: isFromModel ? describeCaveat(result.facts, now, reply.text) : '',
       attachment: isFromModel && result.facts.type === 'rejected' ? null : createAttachment(result.facts),
     },
   })

@@ -80,6 +80,21 @@ test('Try again replaces a failed answer and counts only the reported usage', as
   expect(screen.queryByText("The server's rate limit was reached")).not.toBeOnTheScreen()
 })
 
+test('a server gets no exchange that another provider answered', async () => {
+  const { getModelRequests } = await renderChat('hosted', { settings: { provider: 'onDevice' } })
+  await sendQuestion(QUESTION)
+  await screen.findByText(ANSWER)
+  await press('Provider: On device')
+  await pressRow('Hosted model')
+  await screen.findByRole('button', { name: 'Provider: Hosted model' })
+
+  await sendQuestion('What is disabled?')
+  await press('Allow')
+
+  await screen.findByText('640 of 100,000 tokens')
+  expect(JSON.parse(getModelRequests()[0].body).messages.map(({ role }) => role)).toEqual(['system', 'user'])
+})
+
 test('Stop keeps the partial reply', async () => {
   const { modelServer } = await renderChat('local')
   modelServer.setFault('stall')

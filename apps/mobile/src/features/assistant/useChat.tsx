@@ -2,7 +2,7 @@ import type { BudgetRefusal } from '@keystow/core/assistant'
 import { useConfirm, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { useEffect, useRef, useState } from 'react'
-import { useStore } from 'zustand'
+import { createStore, type StoreApi, useStore } from 'zustand'
 import { useServices } from '../../services/Services'
 import { useScope } from '../../stores/useScope'
 import { askQuestion } from './askQuestion'
@@ -12,7 +12,8 @@ import { getHostName } from './wording/providerLabels'
 
 export interface PendingExchange {
   question: Exchange['question']
-  replyText: string
+  /** A store of its own, so that each word of a reply redraws only the reply. */
+  replyText: StoreApi<string>
 }
 
 export interface Chat {
@@ -57,11 +58,18 @@ export function useChat(): Chat {
     const controller = new AbortController()
     controllerRef.current = controller
     const question = { id, role: 'user', text, tokens: 0, createdAt: services.clock.getTime() } as const
-    const showReplyText = (replyText: string): void => setPending({ question, replyText })
+    const replyText = createStore(() => '')
     setRefusal(null)
-    showReplyText('')
+    setPending({ question, replyText })
 
-    const options = { services, scope, question, confirmDisclosure, signal: controller.signal, onText: showReplyText }
+    const options = {
+      services,
+      scope,
+      question,
+      confirmDisclosure,
+      signal: controller.signal,
+      onText: replyText.setState,
+    }
     const result = await askQuestion(options).catch(() => null)
     controllerRef.current = null
     setPending(null)

@@ -1,18 +1,21 @@
-import { getItemKey, type ItemReference } from '@keystow/core'
+import { getItemKey, type ItemReference, type VaultItem } from '@keystow/core'
 import { getVaultLists } from '@keystow/core/inventory'
-import { IconButton, ListRow, RowGroup, Text, TextButton, YStack } from '@keystow/ui'
+import { ListRow, RowGroup, Text, TextButton, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import CopyIcon from 'lucide-react-native/icons/copy'
 import SparklesIcon from 'lucide-react-native/icons/sparkles'
 import VaultIcon from 'lucide-react-native/icons/vault'
 import { type ReactNode, useState } from 'react'
-import { useCopyText } from '../../../components/hooks/useCopyText'
+import { formatExpiry } from '../../../components/format/dates'
+import { joinDetails } from '../../../components/format/labels'
+import { useNow } from '../../../components/hooks/useNow'
 import { ItemRow } from '../../../components/items/ItemRow'
+import { useExpirySeverity } from '../../../components/items/ItemStatusBadge'
 import { ITEM_APPEARANCE } from '../../../components/items/itemAppearance'
 import { VaultRow } from '../../../components/vaults/VaultRow'
 import { useInventory } from '../../../stores/useInventory'
 import type { Attachment } from '../chatHistory'
 import { formatCount } from '../wording/formatCount'
+import { CopyButton } from './CopyButton'
 import { PromptRows, type PromptsProps } from './Prompts'
 import { SubnetPlanView } from './SubnetPlanView'
 
@@ -47,12 +50,25 @@ function ExpandableRows<Row>({ rows, totalCount, renderRow }: ExpandableRowsProp
   )
 }
 
+/** The subtitle adds the vault, and whichever of the expiry and the disabled state the badge leaves out. */
+function AnswerItemRow({ item }: { item: VaultItem }): ReactNode {
+  const { t } = useLingui()
+  const now = useNow()
+  const hasExpiryBadge = useExpirySeverity(item.expires) !== null
+  const subtitle = joinDetails(
+    item.vaultName,
+    hasExpiryBadge && !item.enabled && t`Disabled`,
+    !hasExpiryBadge && item.expires !== null && formatExpiry(item.expires, now)
+  )
+  return <ItemRow item={item} subtitle={subtitle} />
+}
+
 /** Shows the item as it is now, which may differ from when the answer was given. */
 function CurrentItemRow({ reference: { vaultName, kind, name } }: { reference: ItemReference }): ReactNode {
   const { t } = useLingui()
   const items = useInventory((state) => getVaultLists(state, vaultName)[kind].items)
   const item = items.find((candidate) => candidate.name === name)
-  if (item) return <ItemRow item={item} subtitle={vaultName} />
+  if (item) return <AnswerItemRow item={item} />
   return (
     <ListRow
       icon={ITEM_APPEARANCE[kind].icon}
@@ -68,27 +84,6 @@ function CurrentVaultRow({ vaultName }: { vaultName: string }): ReactNode {
   const vault = useInventory((state) => state.vaults.get(vaultName))
   if (vault) return <VaultRow vault={vault} />
   return <ListRow icon={VaultIcon} tone="neutral" title={vaultName} subtitle={t`No longer listed`} />
-}
-
-function NameRow({ name, description }: { name: string; description: string }): ReactNode {
-  const { t } = useLingui()
-  const copyText = useCopyText()
-  return (
-    <ListRow
-      icon={SparklesIcon}
-      title={name}
-      subtitle={description}
-      action={
-        <IconButton
-          variant="plain"
-          color="secondary"
-          icon={CopyIcon}
-          label={t`Copy ${name}`}
-          onPress={() => copyText(name)}
-        />
-      }
-    />
-  )
 }
 
 export function AttachmentView({ attachment, onSelectPrompt }: PromptsProps & { attachment: Attachment }): ReactNode {
@@ -111,8 +106,14 @@ export function AttachmentView({ attachment, onSelectPrompt }: PromptsProps & { 
     case 'names':
       return (
         <RowGroup>
-          {attachment.rows.map((row) => (
-            <NameRow key={row.name} {...row} />
+          {attachment.rows.map(({ name, description }) => (
+            <ListRow
+              key={name}
+              icon={SparklesIcon}
+              title={name}
+              subtitle={description}
+              action={<CopyButton text={name} />}
+            />
           ))}
         </RowGroup>
       )

@@ -62,7 +62,7 @@ export function Conversation({ chat, onSelectPrompt }: PromptsProps & { chat: Ch
       {pending && (
         <YStack gap="3.5" onLayout={scrollToExchange}>
           <QuestionBubble text={pending.question.text} />
-          <PendingAnswer text={pending.replyText} />
+          <PendingAnswer replyText={pending.replyText} />
         </YStack>
       )}
     </ScrollView>

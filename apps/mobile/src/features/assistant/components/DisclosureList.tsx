@@ -12,7 +12,7 @@ export function DisclosureList(): ReactNode {
       <ListRow
         icon={SendIcon}
         title={t`Leaves this device`}
-        subtitle={t`Your question and last two exchanges with that server. Totals, and the names, dates, flags, tags and address ranges that answer it.`}
+        subtitle={t`Your question, your last two exchanges with that server, and the relevant counts, names, dates, flags, tags and address ranges.`}
       />
       <ListRow
         icon={EyeOffIcon}

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro'
 import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw'
 import SettingsIcon from 'lucide-react-native/icons/settings'
 import type { ReactNode } from 'react'
+import { type StoreApi, useStore } from 'zustand'
 import { joinDetails } from '../../../components/format/labels'
 import { useIsSlow } from '../../../components/hooks/useIsSlow'
 import type { Answer } from '../chatHistory'
@@ -31,8 +32,9 @@ export function QuestionBubble({ text }: { text: string }): ReactNode {
   )
 }
 
-export function PendingAnswer({ text }: { text: string }): ReactNode {
+export function PendingAnswer({ replyText }: { replyText: StoreApi<string> }): ReactNode {
   const { t } = useLingui()
+  const text = useStore(replyText)
   const isSlow = useIsSlow(text === '')
   if (text !== '') return <Text>{text.trimStart()}</Text>
   return (
@@ -76,9 +78,9 @@ export function AnswerView({ answer, onRetry, onSelectPrompt }: AnswerViewProps)
       <YStack>
         <Text variant="caption">{origin}</Text>
         {sentRequest && <SentRequestButton request={sentRequest} {...answer} />}
-        {onRetry && sentRequest && (
+        {onRetry && attachment?.type !== 'examples' && (
           <XStack columnGap="5" flexWrap="wrap">
-            <TextButton icon={RotateCcwIcon} label={t`Try again`} onPress={onRetry} />
+            <TextButton icon={RotateCcwIcon} label={failure ? t`Try again` : t`Ask again`} onPress={onRetry} />
             {failure && serverKind && (
               <TextButton
                 icon={SettingsIcon}

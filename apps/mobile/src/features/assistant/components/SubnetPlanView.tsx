@@ -1,10 +1,9 @@
 import type { SubnetPlan } from '@keystow/core/assistant'
-import { type ColorName, IconButton, ListRow, RowGroup, Text, XStack, YStack } from '@keystow/ui'
+import { type ColorName, ListRow, RowGroup, Text, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import CopyIcon from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
-import { useCopyText } from '../../../components/hooks/useCopyText'
 import { formatCount } from '../wording/formatCount'
+import { CopyButton } from './CopyButton'
 
 type Segment = SubnetPlan['occupiedSegments'][number]
 
@@ -63,7 +62,6 @@ function AddressBar({ plan }: { plan: SubnetPlan }): ReactNode {
 
 function SubnetRow({ subnet, index }: { subnet: SubnetPlan['subnets'][number]; index: number }): ReactNode {
   const { t } = useLingui()
-  const copyText = useCopyText()
   const { name, cidr, firstAddress, lastAddress } = subnet
   const number = index + 1
   const hostCount = formatCount(subnet.hostCount)
@@ -72,15 +70,7 @@ function SubnetRow({ subnet, index }: { subnet: SubnetPlan['subnets'][number]; i
     <ListRow
       leading={<Swatch color={getSubnetColor(index)} />}
       title={name ?? t`Subnet ${number}`}
-      action={
-        <IconButton
-          variant="plain"
-          color="secondary"
-          icon={CopyIcon}
-          label={t`Copy ${cidr}`}
-          onPress={() => copyText(cidr)}
-        />
-      }
+      action={<CopyButton text={cidr} />}
     >
       <Text variant="mono">{cidr}</Text>
       <Text variant="caption">{t`${hostCount} of ${usableCount} usable addresses`}</Text>

@@ -1,20 +1,9 @@
 import type { ItemKind } from '@keystow/core'
 import type { Facts, InventoryFacts } from '@keystow/core/assistant'
-import type { NameSuggestion } from '@keystow/core/naming'
 import { t } from '@lingui/core/macro'
 import { getKindPluralLabel } from '../../../components/format/labels'
+import { describeComponents } from '../../../components/format/nameSuggestions'
 import type { Attachment } from '../chatHistory'
-
-function describeComponents({ components }: NameSuggestion): string {
-  const labels = {
-    type: t`Type`,
-    workload: t`workload`,
-    environment: t`environment`,
-    region: t`region`,
-    number: t`number`,
-  }
-  return components.map((component) => labels[component]).join(', ')
-}
 
 function createInventoryAttachment(facts: InventoryFacts): Attachment | null {
   const { query, matchCount: totalCount } = facts

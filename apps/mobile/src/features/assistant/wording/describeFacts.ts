@@ -84,9 +84,10 @@ export function describeFacts(facts: Facts, now: number): string {
 }
 
 /** What a model's reply needs beside it, because the model may leave it out or get it wrong. */
-export function describeCaveat(facts: Facts, now: number): string {
-  if (facts.type === 'rejected') return t`Keystow couldn't look this up, so the model had only totals to go on.`
+export function describeCaveat(facts: Facts, now: number, replyText: string): string {
+  if (facts.type === 'rejected')
+    return replyText && t`Keystow couldn't look this up, so the model had only totals to go on.`
   if (facts.type === 'incomplete') return ''
   const answer = describeFacts(facts, now)
-  return t`Keystow's own result: ${answer}`
+  return replyText.includes(answer) ? '' : t`Keystow's own result: ${answer}`
 }
