@@ -73,6 +73,26 @@ test('comparison of one long line and of a disabled version', async ({ app, page
   await app.capture('secret-compare-disabled')
 })
 
+test('comparison of a long value with whitespace and attribute changes', async ({ app }) => {
+  const lines = Array.from({ length: 30 }, (_, index) => `worker${index}=on`)
+  await app.signIn(`${VAULT_URL}/secrets/webhook-signing-secret`)
+  await app.press('Edit')
+  await app.typeText('Value', lines.join('\n'))
+  await app.press('Save')
+  await app.getText(/^2 versions/).waitFor()
+  await app.press('Edit')
+  await app.typeText('Value', lines.join('\n').replace('worker20=on', 'worker20=on \nretries=3'))
+  await app.press('In 90 days')
+  await app.press('Add tag')
+  await app.typeText('Name of tag 1', 'owner')
+  await app.typeText('Value of tag 1', 'checkout')
+  await app.press('Save')
+  await app.pressRow('Versions')
+  await app.press('Compare latest two')
+  await app.getText(/lines differ/).waitFor()
+  await app.capture('secret-compare-long')
+})
+
 test('a long history while it loads and after a stop', async ({ app }) => {
   await app.signIn(`${VAULT_URL}/secrets/gateway-api-key`)
   await app.getText(/Over 25 versions/).waitFor()
