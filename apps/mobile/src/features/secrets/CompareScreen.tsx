@@ -89,8 +89,10 @@ function VersionComparison({ vault, item, from, to }: ItemScreenProps & Record<'
     )
   }
 
-  const { older, changedRowCount } = comparison
+  const { older, newer, changedRowCount } = comparison
   const olderDate = formatDate(older.metadata.createdAt)
+  const isSameDay = olderDate === formatDate(newer.metadata.createdAt)
+  const olderLabel = isSameDay ? formatVersionId(older.metadata.version) : olderDate
   return (
     <Screen
       title={t`Compare versions`}
@@ -101,7 +103,7 @@ function VersionComparison({ vault, item, from, to }: ItemScreenProps & Record<'
       footer={
         <WriteButton
           icon={Undo2Icon}
-          label={t`Roll back to ${olderDate}`}
+          label={t`Roll back to ${olderLabel}`}
           isDisabled={changedRowCount === 0 && to === undefined}
           isLoading={rollback.isPending}
           onPress={() => rollback.run(older.metadata)}

@@ -14,7 +14,7 @@ import { type Settings, useSettings } from '../../stores/settings'
 import { useAuthenticateWithTimeout } from './useAuthenticate'
 
 const BIOMETRIC_TIMEOUT_SECONDS = [0, 30, 60, 300]
-const CLIPBOARD_SECONDS = [15, 30, 60, 120, 300]
+const CLIPBOARD_SECONDS = [15, 30, 60, 120]
 const APP_LOCK_SECONDS = [60, 300, 900, null]
 
 function formatSeconds(seconds: number | null): string {

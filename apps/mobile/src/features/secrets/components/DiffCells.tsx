@@ -72,7 +72,7 @@ function LineCell({ row, side }: { row: DiffRow; side: keyof typeof SIDES }): Re
   const colors = useColors()
   const line = row[side]
   const otherLine = side === 'before' ? row.after : row.before
-  if (line === null) return <YStack {...paneProps} backgroundColor="card" />
+  if (line === null) return <YStack {...paneProps} px="1" backgroundColor="card" />
 
   const { sign, color, tint } = SIDES[side]
   const { prefix, change, suffix } = getLineSegments(line, otherLine)
