@@ -29,6 +29,8 @@ export interface DiscoveryApi {
   listInSubscription(subscription: Subscription, options?: RequestOptions): Promise<Vault[]>
   /** Lists the vaults of all subscriptions through Resource Graph, whose data lags behind changes. */
   listInTenant(tenantId: string, options?: RequestOptions): Promise<Vault[]>
+  /** Obtains the tenant's data-plane token, so that the first item request does not wait for it. */
+  prefetchVaultToken(tenantId: string): Promise<void>
   /** Reads the page of `items.list` at `link`, or the first page when `link` is null. A failed call can be repeated. */
   listItemPage(vault: VaultAddress, kind: ItemKind, link: string | null, options?: RequestOptions): Promise<ItemPage>
 }
@@ -99,6 +101,10 @@ export function createDiscoveryApi(client: AzureClient): DiscoveryApi {
         vaults.push(...result.data.map((body) => toVault(client.cloud, body)))
       } while ($skipToken)
       return vaults
+    },
+
+    async prefetchVaultToken(tenantId) {
+      await client.tokens.getAccessToken(tenantId, 'vault')
     },
 
     async listItemPage(vault, kind, link, options) {

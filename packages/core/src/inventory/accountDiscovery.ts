@@ -89,6 +89,8 @@ export async function discoverAccount(options: AccountDiscoveryOptions): Promise
   store.setState(({ discovery }) => ({ discovery: { ...discovery, isSyncing: true } }))
   // The home tenant is known, so it does not wait for the list of tenants.
   const homeDiscovery = readTenant(homeTenantId)
+  // A failure recurs in the item requests, which report it.
+  scheduleRequest(() => api.vaults.prefetchVaultToken(homeTenantId)).catch(() => undefined)
   try {
     const tenants = await scheduleRequest((requestOptions) => api.vaults.listTenants(homeTenantId, requestOptions))
     store.setState((state) => ({ tenants: reuseIfEqual(state.tenants, tenants) }))

@@ -241,3 +241,20 @@ describe('scheduling', () => {
     expect(countReadVaults(getState())).toBe(2)
   })
 })
+
+describe('store updates', () => {
+  test("one vault's pages leave the lists of the others identical", async () => {
+    const { inventory, getState } = await createSyncedEstate([60, 60])
+    const billingLists = getVaultLists(getState(), BILLING)
+    await settle(inventory.syncVault(ORDERS))
+    expect(getVaultLists(getState(), BILLING)).toBe(billingLists)
+  })
+
+  test('the 240 pages of 40 vaults are published in fewer than 15 updates', async () => {
+    const { inventory } = createEstate(Array(40).fill(100))
+    const listener = jest.fn()
+    inventory.store.subscribe(listener)
+    await settle(inventory.syncAll())
+    expect(listener.mock.calls.length).toBeLessThan(15)
+  })
+})
