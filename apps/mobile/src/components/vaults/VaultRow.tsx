@@ -24,8 +24,9 @@ function describeRole(permittedKinds: readonly ItemKind[]): string | null {
 function getSubtitle(vault: KnownVault, summary: VaultSummary, now: number): string {
   const { itemCount, error, permittedKinds, syncedAt, isIncomplete } = summary
   if (error) {
+    const cause = summarizeError(error)
     const age = syncedAt !== null && formatAge(syncedAt, now)
-    return joinDetails(summarizeError(error), age && t`saved ${age}`)
+    return age ? t`${cause}\nSaved ${age}` : cause
   }
   const region = hasVaultResource(vault) && formatRegion(vault.location)
   if (isIncomplete) return joinDetails(region, itemCount > 0 ? t`${itemCount} so far…` : t`Reading…`)

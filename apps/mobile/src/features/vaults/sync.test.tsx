@@ -22,7 +22,7 @@ async function relaunchWithFirewall(url) {
 describe('a vault that cannot be read', () => {
   test('shows the cause and the age of its data in its row', async () => {
     await relaunchWithFirewall('/')
-    expect(await screen.findByText('Blocked by firewall · saved 2 days ago')).toBeOnTheScreen()
+    expect(await screen.findByText('Blocked by firewall Saved 2 days ago')).toBeOnTheScreen()
   })
 
   test('offers "Allow my IP" above its cached rows', async () => {
@@ -96,10 +96,23 @@ test('returning from the background after six minutes starts a sync', async () =
   addSecret(cloud.state, getVault(cloud.state, 'kv-sandbox-dev'), NEW_SECRET)
 
   await setAppState('background')
-  await advanceTime(6 * 60_000)
+  jest.setSystemTime(Date.now() + 6 * 60_000)
   await setAppState('active')
 
   expect(await screen.findByText('added-elsewhere', { includeHiddenElements: true })).toBeOnTheScreen()
+})
+
+test('a request that was lost while the app was suspended is repeated', async () => {
+  const environment = createTestEnvironment()
+  environment.cloud.faults.add({ type: 'timeout', matches: matchSandbox, count: 1 })
+  await renderApp({ environment })
+  await screen.findByText('6 of 8 vaults read · updating…')
+
+  await setAppState('background')
+  await setAppState('active')
+  await advanceTime(30_000)
+
+  expect(await screen.findByText('7 of 8 vaults read · updated just now')).toBeOnTheScreen()
 })
 
 test('a vault that was opened by its address can be removed from the list', async () => {

@@ -1,5 +1,5 @@
 import { hasVaultResource, type ItemKind, type KnownVault, type VaultError } from '@keystow/core'
-import { MessageBox, Spinner, Text, XStack } from '@keystow/ui'
+import { MessageBox, Spinner, Text, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -25,13 +25,15 @@ function StaleListNotice({ vault, error, ageText }: StaleListNoticeProps): React
     onPress: () => router.navigate(getVaultHref(vault.name, '/networking/allow-ip')),
   }
   return (
-    <MessageBox
-      tone="warning"
-      icon={icon}
-      title={title}
-      message={`${ageText} ${message}`}
-      action={error.kind === 'firewall' && hasVaultResource(vault) ? allowAction : action}
-    />
+    <YStack pb="1.5">
+      <MessageBox
+        tone="warning"
+        icon={icon}
+        title={title}
+        message={`${message} ${ageText}`}
+        action={error.kind === 'firewall' && hasVaultResource(vault) ? allowAction : action}
+      />
+    </YStack>
   )
 }
 
