@@ -2,6 +2,7 @@ import type { AzureClient, RequestOptions } from '../http/azureClient'
 import { iteratePages } from '../http/paging'
 import { buildVaultRequest, encodePath } from '../http/requests'
 import { catchNotFound } from '../http/VaultError'
+import { runConfirmedWrite } from '../http/writeOnce'
 import {
   type DeletedItem,
   ITEM_COLLECTIONS,
@@ -20,7 +21,7 @@ import {
   toItemVersion,
   toVaultItem,
 } from './itemSchemas'
-import { runConfirmedWrite, runPurge, runRecovery, waitForTransition } from './transitions'
+import { runPurge, runRecovery, waitForTransition } from './transitions'
 
 const PAGE_QUERY = { maxresults: '25' }
 

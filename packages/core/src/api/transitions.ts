@@ -1,27 +1,12 @@
 import { pollUntil } from '../http/polling'
 import { sleep } from '../http/sleep'
-import { catchNotFound, isVaultError, VaultError } from '../http/VaultError'
-import { createWriteOnce, type GuardedWrite } from '../http/writeOnce'
+import { catchForbidden, catchNotFound, isVaultError, rethrowAsUnconfirmed, VaultError } from '../http/VaultError'
+import { runConfirmedWrite } from '../http/writeOnce'
 
 const RETRY_INTERVAL_MS = 1000
 /** A deletion takes up to about 10 seconds. */
 const MAX_ATTEMPT_COUNT = 20
 const TRANSITION_TIMEOUT_MS = 120_000
-
-/** Runs a write that is safe to repeat. After a lost response it reads the state before it reports a failure. */
-export function runConfirmedWrite<T>(operation: GuardedWrite<T>): Promise<T> {
-  return createWriteOnce()(null, operation)
-}
-
-/** Resolves to `fallback` when `promise` rejects with `forbidden`. */
-export async function catchForbidden<T, Fallback>(promise: Promise<T>, fallback: Fallback): Promise<T | Fallback> {
-  try {
-    return await promise
-  } catch (error) {
-    if (isVaultError(error, 'forbidden')) return fallback
-    throw error
-  }
-}
 
 /** Repeats `request` on the 404 and 409 that Azure answers between the live and the deleted state. */
 async function retryDuringTransition<T>(request: () => Promise<T>, signal: AbortSignal): Promise<T> {
@@ -34,11 +19,6 @@ async function retryDuringTransition<T>(request: () => Promise<T>, signal: Abort
     }
     await sleep(RETRY_INTERVAL_MS, signal)
   }
-}
-
-/** For a read that fails after Azure has accepted a write: the write continues although its state is unknown. */
-export function rethrowAsUnconfirmed(error: unknown): never {
-  throw isVaultError(error) ? new VaultError(error.kind, { ...error.details, isOutcomeUnknown: true }) : error
 }
 
 /** A role may allow a transition without allowing the read that observes it, so a 403 counts as finished. */

@@ -84,3 +84,18 @@ export async function catchNotFound<T>(promise: Promise<T>): Promise<T | null> {
     throw error
   }
 }
+
+/** Resolves to `fallback` when `promise` rejects with `forbidden`. */
+export async function catchForbidden<T, Fallback>(promise: Promise<T>, fallback: Fallback): Promise<T | Fallback> {
+  try {
+    return await promise
+  } catch (error) {
+    if (isVaultError(error, 'forbidden')) return fallback
+    throw error
+  }
+}
+
+/** For a read that fails after Azure has accepted a write: the write continues although its state is unknown. */
+export function rethrowAsUnconfirmed(error: unknown): never {
+  throw isVaultError(error) ? new VaultError(error.kind, { ...error.details, isOutcomeUnknown: true }) : error
+}

@@ -4,7 +4,7 @@ import { parseErrorResponse } from './parseErrorResponse'
 import { getRetryAfterMs } from './retryDelay'
 import { sleep } from './sleep'
 import type { HttpResponse } from './transport'
-import { isVaultError, VaultError } from './VaultError'
+import { isVaultError, rethrowAsUnconfirmed, VaultError } from './VaultError'
 
 const POLL_INTERVAL_MS = 1000
 const POLL_TIMEOUT_MS = 10 * 60_000
@@ -59,8 +59,7 @@ export async function runLongOperation(client: AzureClient, request: AzureReques
       response = await client.send({ method: 'GET', url, tenantId, signal })
     } catch (error) {
       if (request.method === 'DELETE' && isVaultError(error, 'notFound')) return
-      // Azure accepted the write, so it continues although its state cannot be read.
-      throw isVaultError(error) ? new VaultError(error.kind, { ...error.details, isOutcomeUnknown: true }) : error
+      rethrowAsUnconfirmed(error)
     }
   } while (!isOperationFinished(response))
 }

@@ -38,3 +38,8 @@ export function createWriteOnce(): WriteOnce {
     return result
   }
 }
+
+/** Runs a write that is safe to repeat. After a lost response it reads the state before it reports a failure. */
+export function runConfirmedWrite<T>(operation: GuardedWrite<T>): Promise<T> {
+  return createWriteOnce()(null, operation)
+}

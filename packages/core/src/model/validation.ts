@@ -36,9 +36,9 @@ function isFilledTag({ name, value }: TagEntry): boolean {
   return name.trim() !== '' || value !== ''
 }
 
-export function findTagsProblem(entries: readonly TagEntry[]): TagsProblem | null {
+export function findTagsProblem(entries: readonly TagEntry[], maxCount = MAX_TAG_COUNT): TagsProblem | null {
   const tags = entries.filter(isFilledTag)
-  if (tags.length > MAX_TAG_COUNT) return 'tooMany'
+  if (tags.length > maxCount) return 'tooMany'
   if (tags.some(({ name }) => name.trim() === '')) return 'missingName'
   if (tags.some(({ name, value }) => Math.max(name.length, value.length) > MAX_TAG_LENGTH)) return 'tooLong'
   return new Set(tags.map(({ name }) => name.trim())).size < tags.length ? 'duplicateName' : null

@@ -1,7 +1,6 @@
-import { catchForbidden } from '../api/transitions'
 import type { VaultApi } from '../api/vaultApi'
 import type { RequestOptions } from '../http/azureClient'
-import { catchNotFound, isVaultError, VaultError } from '../http/VaultError'
+import { catchForbidden, catchNotFound } from '../http/VaultError'
 import { isSameName } from '../model/item'
 import { toResourceReference, toSubscriptionReference, type VaultPlacement } from './vaultResource'
 
@@ -15,18 +14,13 @@ export type VaultNameStatus =
   | 'deleted'
   | 'taken'
 
-/** The availability check is a POST that changes nothing, so its failure has no unknown outcome. */
-function rethrowAsRead(error: unknown): never {
-  throw isVaultError(error) ? new VaultError(error.kind, { ...error.details, isOutcomeUnknown: false }) : error
-}
-
 export async function checkVaultName(
   { vaults }: VaultApi,
   placement: VaultPlacement,
   options?: RequestOptions
 ): Promise<VaultNameStatus> {
   const subscription = toSubscriptionReference(placement)
-  const availability = vaults.isNameAvailable(subscription, placement.name, options).catch(rethrowAsRead)
+  const availability = vaults.isNameAvailable(subscription, placement.name, options)
   const isAvailable = await catchForbidden(availability, null)
   if (isAvailable) return 'available'
   if (await catchNotFound(vaults.get(toResourceReference(placement), options))) return 'exists'

@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { rethrowAsUnconfirmed, runConfirmedWrite } from '../api/transitions'
 import { toVault, vaultBodySchema } from '../api/vaultSchema'
 import type { AzureClient, AzureRequest, RequestOptions } from '../http/azureClient'
 import { runLongOperation } from '../http/polling'
 import { encodePath } from '../http/requests'
-import { catchNotFound } from '../http/VaultError'
+import { catchNotFound, rethrowAsUnconfirmed } from '../http/VaultError'
+import { runConfirmedWrite } from '../http/writeOnce'
 import type { Tags, Vault } from '../model/vault'
 import { type AccessApi, buildOwnAccessPolicy, createAccessApi } from './accessApi'
 import { createDeletedVaultsApi, type DeletedVaultsApi } from './deletedVaultsApi'
@@ -76,7 +76,7 @@ export function createVaultManagementApi(client: AzureClient): VaultManagementAp
       const id = encodePath`/subscriptions/${subscription.id}/providers/Microsoft.KeyVault/checkNameAvailability`
       const body = { name, type: 'Microsoft.KeyVault/vaults' }
       const request = buildResourceRequest(client, 'POST', { ...subscription, id }, { body, ...options })
-      return (await client.fetchJson(request, nameAvailabilitySchema)).nameAvailable
+      return (await client.fetchJson({ ...request, isReadOnly: true }, nameAvailabilitySchema)).nameAvailable
     },
 
     async create(input) {

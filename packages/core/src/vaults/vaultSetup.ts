@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import { catchForbidden } from '../api/transitions'
 import type { VaultApi } from '../api/vaultApi'
+import { catchForbidden } from '../http/VaultError'
 import type { Inventory } from '../inventory'
 import type { Vault } from '../model/vault'
 import type { WebCrypto } from '../platform'

@@ -1,5 +1,5 @@
-import { runConfirmedWrite } from '../api/transitions'
 import type { VaultApi } from '../api/vaultApi'
+import { runConfirmedWrite } from '../http/writeOnce'
 import type { Tags, Vault } from '../model/vault'
 import type { ResourceReference } from './vaultResource'
 

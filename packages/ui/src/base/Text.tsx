@@ -51,7 +51,7 @@ export function Text({ variant = 'body', color, align, fill, style, ...props }: 
       style={[
         textStyles[variant],
         { color: colors[colorName], textAlign: align },
-        fill ? { flex: 1 } : { flexShrink: 1 },
+        fill ? { flex: 1 } : { flexShrink: 1, maxWidth: '100%' },
         style,
       ]}
       {...props}

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { ScrollView } from 'react-native'
 import { Divider, XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { Touchable } from '../base/Touchable'
 import type { Option } from '../forms/Option'
-import { useIsWide } from '../layout/windowSize'
 import { MIN_TOUCH_SIZE } from '../theme/tamaguiConfig'
+
+/** With less room than this per tab, the labels get smaller and spread across the strip. */
+const SPACIOUS_TAB_WIDTH = 92
 
 interface TabStripProps<Value extends string> {
   tabs: readonly Option<Value>[]
@@ -14,11 +16,17 @@ interface TabStripProps<Value extends string> {
 }
 
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>): ReactNode {
-  const isWide = useIsWide()
+  const [width, setWidth] = useState(0)
+  const isCompact = tabs.length > 3 && width < tabs.length * SPACIOUS_TAB_WIDTH
   return (
-    <YStack>
+    <YStack onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ flexGrow: 1 }}>
-        <XStack role="tablist" grow={1} gap={isWide ? '5' : '1.5'} justify={isWide ? 'flex-start' : 'space-between'}>
+        <XStack
+          role="tablist"
+          grow={1}
+          gap={isCompact ? '1' : '5'}
+          justify={isCompact ? 'space-between' : 'flex-start'}
+        >
           {tabs.map((tab) => (
             <Touchable
               key={tab.value}
@@ -34,7 +42,10 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
                 borderBottomWidth={2}
                 borderColor={tab.value === value ? 'accent' : 'transparent'}
               >
-                <Text variant={isWide ? 'strong' : 'captionStrong'} color={tab.value === value ? 'text' : 'secondary'}>
+                <Text
+                  variant={isCompact ? 'captionStrong' : 'strong'}
+                  color={tab.value === value ? 'text' : 'secondary'}
+                >
                   {tab.label}
                 </Text>
               </XStack>

@@ -1,3 +1,4 @@
+import { createContext } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 const WIDE_MIN_WIDTH = 720
@@ -12,3 +13,6 @@ export function useIsWide(): boolean {
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE
 }
+
+/** True inside a tablet's list pane that is narrower than a phone. */
+export const IsNarrowPaneContext = createContext(false)

@@ -1,11 +1,11 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right'
-import type { ReactNode } from 'react'
+import { type ReactNode, use } from 'react'
 import { Icon, type IconComponent } from '../base/Icon'
 import { XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { Touchable, type TouchableProps } from '../base/Touchable'
 import { IconTile } from '../content/IconTile'
-import { useIsLargeText } from '../layout/windowSize'
+import { IsNarrowPaneContext, useIsLargeText } from '../layout/windowSize'
 import type { Tone } from '../theme/colors'
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -15,7 +15,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   tone?: Tone
   /** Replaces the icon tile. */
   leading?: ReactNode
-  /** A badge. It replaces the chevron, and moves below the text when the text size is large. */
+  /** A badge. It replaces the chevron, and moves below the text where the row has no room for it. */
   status?: ReactNode
   /** Replaces the chevron. Pass null for none. */
   trailing?: ReactNode
@@ -45,28 +45,41 @@ export function ListRow(props: ListRowProps): ReactNode {
     ...accessibilityProps
   } = props
   const isLargeText = useIsLargeText()
+  const isStatusBelow = use(IsNarrowPaneContext) || isLargeText
   const hasChevron = onPress !== undefined && !status && !action && trailing === undefined
+  const trailingContent = hasChevron ? <Icon icon={ChevronRightIcon} color="secondary" /> : trailing
 
   const content = (
     <XStack gap="3" pl="3.5" pr={action ? 0 : '3.5'} py="3" minH={52}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
       <YStack flex={1}>
-        <Text variant="strong" numberOfLines={isLargeText ? undefined : 2}>
+        <Text variant="strong" color={isDisabled ? 'secondary' : 'text'} numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
-        {isLargeText && status ? <XStack pt="1">{status}</XStack> : null}
+        {isStatusBelow && status ? (
+          <XStack pt="1" gap="1">
+            {status}
+          </XStack>
+        ) : null}
       </YStack>
-      {!isLargeText && status}
-      {hasChevron ? <Icon icon={ChevronRightIcon} color="secondary" /> : trailing}
+      {!isStatusBelow && status}
+      {trailingContent && <XStack opacity={isDisabled ? 0.35 : 1}>{trailingContent}</XStack>}
     </XStack>
   )
 
   return (
     <XStack backgroundColor={isSelected ? 'accentTint' : undefined} pr={action ? '1' : 0}>
       {onPress ? (
-        <Touchable feedback="fade" disabled={isDisabled} onPress={onPress} style={{ flex: 1 }} {...accessibilityProps}>
+        <Touchable
+          feedback="fade"
+          keepsOpacity
+          disabled={isDisabled}
+          onPress={onPress}
+          style={{ flex: 1 }}
+          {...accessibilityProps}
+        >
           {content}
         </Touchable>
       ) : (

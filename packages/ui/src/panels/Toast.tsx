@@ -1,11 +1,14 @@
+import { useLingui } from '@lingui/react/macro'
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert'
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
+import XIcon from 'lucide-react-native/icons/x'
 import { createContext, type ReactNode, use, useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { FadeInDown } from 'react-native-reanimated'
+import Animated, { FadeInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { TextButton } from '../base/Button'
 import { Icon } from '../base/Icon'
+import { IconButton } from '../base/IconButton'
 import { XStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { useAnnouncement } from '../base/useAnnouncement'
@@ -14,8 +17,6 @@ import { PAGE_MARGIN } from '../theme/tamaguiConfig'
 
 const SHORT_DURATION_MS = 3500
 const LONG_DURATION_MS = 8000
-/** Clears a page footer and the tab bar. */
-const BOTTOM_OFFSET = 88
 
 export interface ToastOptions {
   message: string
@@ -43,7 +44,9 @@ const styles = StyleSheet.create({
   },
 })
 
+/** At the top, because the keyboard and sheets cover the bottom of the screen. */
 function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastOptions; onClose(): void }): ReactNode {
+  const { t } = useLingui()
   const insets = useSafeAreaInsets()
   useAnnouncement(message)
 
@@ -53,10 +56,7 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
   }
 
   return (
-    <Animated.View
-      entering={FadeInDown.duration(160)}
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
+    <Animated.View entering={FadeInUp.duration(160)} style={[styles.container, { top: insets.top + 10 }]}>
       <XStack
         role="status"
         pointerEvents={action ? 'auto' : 'none'}
@@ -72,8 +72,9 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
           {message}
         </Text>
         {action && (
-          <XStack shrink={0}>
+          <XStack shrink={0} mr="-3">
             <TextButton label={action.label} color="accentTint" onPress={handleAction} />
+            <IconButton variant="plain" color="background" icon={XIcon} label={t`Dismiss`} onPress={onClose} />
           </XStack>
         )}
       </XStack>
@@ -86,7 +87,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (!toast) return
-    const timer = setTimeout(() => setToast(null), toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS)
+    const timer = setTimeout(() => setToast(null), toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS)
     return () => clearTimeout(timer)
   }, [toast])
 

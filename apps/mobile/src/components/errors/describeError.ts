@@ -56,7 +56,7 @@ const ERROR_TEXTS: Record<VaultErrorKind, ErrorText> = {
   forbidden: {
     icon: LockIcon,
     title: msg`Your role lacks permission for this action`,
-    message: msg`Ask an owner of the vault for a role that allows it.`,
+    message: msg`Ask an owner for a role that allows it.`,
   },
   firewall: {
     icon: ShieldAlertIcon,

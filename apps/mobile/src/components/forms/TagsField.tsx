@@ -5,11 +5,11 @@ import PlusIcon from 'lucide-react-native/icons/plus'
 import XIcon from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 
-export function validateTags(entries: readonly TagEntry[]): string | undefined {
-  const problem = findTagsProblem(entries)
+export function validateTags(entries: readonly TagEntry[], maxCount = MAX_TAG_COUNT): string | undefined {
+  const problem = findTagsProblem(entries, maxCount)
   if (!problem) return undefined
   return {
-    tooMany: t`Use at most ${MAX_TAG_COUNT} tags.`,
+    tooMany: t`Use at most ${maxCount} tags.`,
     missingName: t`Give each tag a name.`,
     duplicateName: t`Two tags have the same name.`,
     tooLong: t`A tag's name and value can have ${MAX_TAG_LENGTH} characters each.`,
@@ -19,10 +19,12 @@ export function validateTags(entries: readonly TagEntry[]): string | undefined {
 interface TagsFieldProps {
   value: readonly TagEntry[]
   error?: string
+  /** Defaults to an item's limit. */
+  maxCount?: number
   onChange(value: TagEntry[]): void
 }
 
-export function TagsField({ value, error, onChange }: TagsFieldProps): ReactNode {
+export function TagsField({ value, error, maxCount = MAX_TAG_COUNT, onChange }: TagsFieldProps): ReactNode {
   function renderTag(tag: TagEntry, index: number): ReactNode {
     const position = index + 1
     const changeTag = (changes: Partial<TagEntry>): void =>
@@ -57,7 +59,7 @@ export function TagsField({ value, error, onChange }: TagsFieldProps): ReactNode
   return (
     <Field label={t`Tags`} error={error}>
       {value.map(renderTag)}
-      {value.length < MAX_TAG_COUNT && (
+      {value.length < maxCount && (
         <TextButton icon={PlusIcon} label={t`Add tag`} onPress={() => onChange([...value, { name: '', value: '' }])} />
       )}
     </Field>

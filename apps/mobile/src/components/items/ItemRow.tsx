@@ -1,17 +1,13 @@
 import type { VaultItem } from '@keystow/core'
-import { Badge, ListRow, XStack } from '@keystow/ui'
+import { Badge, ListRow } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import { type ReactNode, use } from 'react'
-import { useWindowDimensions } from 'react-native'
+import type { ReactNode } from 'react'
 import { formatExpiry } from '../format/dates'
 import { getContentTypeLabel } from '../format/labels'
 import { useNow } from '../hooks/useNow'
-import { getItemHref, IsListPaneContext, useOpenScreen } from '../navigation/navigation'
+import { getItemHref, useOpenScreen } from '../navigation/navigation'
 import { useExpirySeverity, useItemBadge } from './ItemStatusBadge'
 import { ITEM_APPEARANCE } from './itemAppearance'
-
-/** Below this window width, a tablet's list pane has no room for a badge beside a name. */
-const INLINE_BADGE_MIN_WIDTH = 1080
 
 interface ItemRowProps {
   item: VaultItem
@@ -27,8 +23,6 @@ export function ItemRow({ item, title = item.name, subtitle, isSelected }: ItemR
   const openScreen = useOpenScreen()
   const now = useNow()
   const badge = useItemBadge(item)
-  const windowWidth = useWindowDimensions().width
-  const isBadgeBelow = use(IsListPaneContext) && windowWidth < INLINE_BADGE_MIN_WIDTH
   // The expiry badge takes the place of the "Disabled" badge.
   const isDisabledInText = useExpirySeverity(item.expires) !== null && !item.enabled
   const summary = item.contentType ? getContentTypeLabel(item.contentType) : formatExpiry(item.expires, now)
@@ -43,16 +37,9 @@ export function ItemRow({ item, title = item.name, subtitle, isSelected }: ItemR
           {subtitle ?? summary}
         </>
       }
-      status={badge && !isBadgeBelow && <Badge {...badge} />}
-      trailing={isBadgeBelow ? null : undefined}
+      status={badge && <Badge {...badge} />}
       isSelected={isSelected}
       onPress={() => openScreen(getItemHref(item))}
-    >
-      {badge && isBadgeBelow && (
-        <XStack pt="1">
-          <Badge {...badge} />
-        </XStack>
-      )}
-    </ListRow>
+    />
   )
 }

@@ -1,4 +1,4 @@
-import { Page, StateView, type StateViewProps, useIsWide, XStack, YStack } from '@keystow/ui'
+import { IsNarrowPaneContext, Page, StateView, type StateViewProps, useIsWide, XStack, YStack } from '@keystow/ui'
 import { useSegments } from 'expo-router'
 import { type ComponentType, type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
@@ -8,13 +8,14 @@ import { TabRail } from './TabBar'
 import { TABS, type TabName } from './tabs'
 
 const MIN_LIST_PANE_WIDTH = 300
+const PHONE_WIDTH = 360
 const MAX_LIST_PANE_WIDTH = 380
 
 /** The tab that was shown last. It stays active while a detail screen covers it. */
 function useActiveTab(): TabName {
   const [, group, routeName = 'index']: readonly string[] = useSegments()
   const visibleTab = group === '(tabs)' ? TABS.find(({ name }) => name === routeName)?.name : undefined
-  const [lastTab, setLastTab] = useState<TabName>(visibleTab ?? 'index')
+  const [lastTab, setLastTab] = useState<TabName>(visibleTab ?? (group === 'settings' ? 'settings' : 'index'))
   if (visibleTab && visibleTab !== lastTab) setLastTab(visibleTab)
   return visibleTab ?? lastTab
 }
@@ -40,7 +41,9 @@ export function SplitView({ listPanes, children }: SplitViewProps): ReactNode {
         <YStack w={listPaneWidth} borderRightWidth={1} borderColor="line">
           <SafeAreaInsetsContext value={{ ...insets, left: 0, right: 0 }}>
             <IsListPaneContext value>
-              <ListPane />
+              <IsNarrowPaneContext value={listPaneWidth < PHONE_WIDTH}>
+                <ListPane />
+              </IsNarrowPaneContext>
             </IsListPaneContext>
           </SafeAreaInsetsContext>
         </YStack>

@@ -1,9 +1,9 @@
 import { findThresholdProblem, MAX_THRESHOLD_DAYS } from '@keystow/core/expiry'
 import { Button, TextField } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import { useFormik } from 'formik'
 import type { ReactNode } from 'react'
 import { bindTextField } from '../../../components/forms/formHelpers'
+import { useForm } from '../../../components/forms/useForm'
 
 interface AddThresholdFormProps {
   thresholds: readonly number[]
@@ -16,14 +16,13 @@ export function AddThresholdForm({ thresholds, onAdd }: AddThresholdFormProps): 
     outOfRange: t`Enter a whole number from 1 to ${MAX_THRESHOLD_DAYS}.`,
     duplicate: t`You already have this threshold.`,
   }
-  // Not `useForm`, whose toast would cover the field's error in a sheet.
-  const form = useFormik({
+  const form = useForm({
     initialValues: { days: '' },
     validate({ days }) {
       const problem = findThresholdProblem(days, thresholds)
       return problem ? { days: problemTexts[problem] } : {}
     },
-    onSubmit: async ({ days }) => onAdd(Number(days)),
+    onSubmit: ({ days }) => onAdd(Number(days)),
   })
 
   return (
