@@ -14,6 +14,7 @@ import {
   seedLargeEstate,
   seedSampleCompany,
 } from '@keystow/fake-cloud'
+import { addPolicy } from '@keystow/fake-cloud/vaults/policies'
 
 export type TestLoginName = 'full' | 'empty' | 'readOnly' | 'guest' | 'usGov' | 'auditor'
 
@@ -64,6 +65,11 @@ export function createTestClouds(options: Omit<FakeCloudOptions, 'environment'>)
   const china = createFakeCloud({ ...options, environment: 'china' })
   const { state } = commercial
   const { tenant, administrator, subscriptions } = seedSampleCompany(state)
+  addPolicy(state, {
+    subscriptionId: subscriptions.production.id,
+    displayName: 'Key vaults must have purge protection',
+    isCompliant: ({ properties }) => properties.enablePurgeProtection === true,
+  })
 
   const reader = addUser(state, tenant, 'reader', 'Read-only user')
   for (const subscription of Object.values(subscriptions)) grantRoles(state, reader, subscription, ['vaultReader'])

@@ -10,9 +10,6 @@ const SERVERS = {
   local: { baseUrl: `${FAKE_LOCAL_ORIGIN}/v1`, model: 'sample-small', apiKey: null },
 }
 
-// Expo's stream polyfill keeps the first `queueMicrotask` that it uses, which must not be one test's fake.
-beforeAll(() => new ReadableStream({ start: (controller) => controller.enqueue(0) }).values().next())
-
 /** Launches the app with `providerName` set up. `getModelRequests` returns what any model has received. */
 export async function renderAssistant(providerName = 'queryEngine', { settings = {}, ...renderOptions } = {}) {
   const environment = createTestEnvironment()

@@ -7,3 +7,6 @@ configure({ asyncUtilTimeout: 15_000 })
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'))
+
+// Expo's stream polyfill keeps the first `queueMicrotask` that it uses, which must not be one test's fake.
+beforeAll(() => new ReadableStream({ start: (controller) => controller.enqueue(0) }).values().next())

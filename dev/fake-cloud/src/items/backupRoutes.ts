@@ -2,14 +2,16 @@ import { ITEM_COLLECTIONS, ITEM_KINDS, type ItemKind } from '@keystow/core'
 import { getGeography } from '@keystow/core/backup'
 import { base64urlnopad } from '@scure/base'
 import { certificateSerializer } from '../certificates/certificateRoutes'
+import { materializeVersion } from '../certificates/certificateStore'
 import { FakeHttpError } from '../http/responses'
 import { defineVaultRoute, type VaultRoute } from '../http/routing'
+import { getPrivateJwk } from '../keys/keyMaterial'
 import { keySerializer } from '../keys/keyRoutes'
 import { secretSerializer } from '../secrets/secretRoutes'
 import type { FakeVault } from '../state/cloudState'
 import { type FakeItem, getCurrentVersion, isInTransition } from '../state/item'
 import { assertNotManaged, findItem, getLiveItem } from '../state/itemStore'
-import type { ItemSerializer } from './itemBodies'
+import type { ItemSerializer, VaultContext } from './itemBodies'
 
 const MAX_BACKUP_VERSIONS = 500
 
@@ -38,15 +40,28 @@ function isNameTaken(vault: FakeVault, { kind, name }: FakeItem): boolean {
   return item !== undefined && (item.status !== 'purged' || isInTransition(item))
 }
 
+/** Sample items get their key material on first use, and a blob must restore the same material. */
+async function generateMaterial(context: VaultContext, item: FakeItem): Promise<void> {
+  if (item.kind === 'key') {
+    for (const version of (item as FakeItem<'key'>).versions) await getPrivateJwk(context.state, version)
+  }
+  if (item.kind === 'certificate') {
+    const certificate = item as FakeItem<'certificate'>
+    for (const version of certificate.versions) await materializeVersion(context, certificate, version)
+  }
+}
+
 function createBackupRoutes<Kind extends ItemKind>({ kind, toBundle }: ItemSerializer<Kind>): VaultRoute[] {
   const path = `/${ITEM_COLLECTIONS[kind]}`
   return [
-    defineVaultRoute('POST', `${path}/:name/backup`, { kind, action: 'backup' }, ({ vault, getParameter }) => {
+    defineVaultRoute('POST', `${path}/:name/backup`, { kind, action: 'backup' }, async (context) => {
+      const { vault, getParameter } = context
       const item: FakeItem = getLiveItem(vault, kind, getParameter('name'))
       assertNotManaged(item)
       if (item.versions.length > MAX_BACKUP_VERSIONS) {
         throw new FakeHttpError(400, 'BadParameter', `A backup can hold at most ${MAX_BACKUP_VERSIONS} versions.`)
       }
+      await generateMaterial(context, item)
       const namesakes =
         kind === 'certificate' ? ITEM_KINDS.flatMap((other) => findItem(vault, other, item.name) ?? []) : []
       const blob: BackupBlob = {

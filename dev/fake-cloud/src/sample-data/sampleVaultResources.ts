@@ -1,7 +1,6 @@
 import { DAY_MS } from '@keystow/core'
 import type { CloudState, FakeSubscription } from '../state/cloudState'
 import { softDeleteVault } from '../vaults/deletedVaults'
-import { addPolicy } from '../vaults/policies'
 import { addResourceGroup } from '../vaults/resourceGroups'
 import { addSecret, addVault, getVault } from './builders'
 
@@ -12,18 +11,13 @@ function getSubscriptionOfVault(state: CloudState, vaultName: string): FakeSubsc
   return subscription
 }
 
-/** Adds resource groups without a vault, two deleted vaults and a policy. */
+/** Adds resource groups without a vault, and two deleted vaults. */
 export function seedSampleVaultResources(state: CloudState): void {
   const production = getSubscriptionOfVault(state, 'kv-payments-prod')
   const development = getSubscriptionOfVault(state, 'kv-payments-dev')
 
   addResourceGroup(state, { subscriptionId: production.id, name: 'rg-billing-prod', location: 'westeurope' })
   addResourceGroup(state, { subscriptionId: development.id, name: 'rg-billing-dev', location: 'westeurope' })
-  addPolicy(state, {
-    subscriptionId: production.id,
-    displayName: 'Key vaults must have purge protection',
-    isCompliant: ({ properties }) => properties.enablePurgeProtection === true,
-  })
 
   const legacyVault = addVault(state, production, {
     name: 'kv-legacy-prod',

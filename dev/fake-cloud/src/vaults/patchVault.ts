@@ -1,6 +1,7 @@
 import type { Tags } from '@keystow/core'
 import { FakeHttpError, type FakeResponse } from '../http/responses'
 import type { RouteContext } from '../http/routing'
+import { assertValidNetworkAcls } from '../network/firewall'
 import type { FakeNetworkAcls, FakeVaultProperties } from '../state/cloudState'
 import { getRoutedVault, toVaultResource } from './vaultResource'
 
@@ -41,6 +42,7 @@ export function mergeVaultProperties(
 
 export function handleVaultPatch(context: RouteContext<VaultPatchBody>): FakeResponse {
   const vault = getRoutedVault(context)
+  assertValidNetworkAcls(context.state, context.body.properties?.networkAcls ?? {})
   const properties = mergeVaultProperties(vault.properties, context.body.properties)
   if (properties.softDeleteRetentionInDays !== vault.properties.softDeleteRetentionInDays) {
     throw new FakeHttpError(400, 'BadRequest', 'The property "softDeleteRetentionInDays" cannot be modified.')

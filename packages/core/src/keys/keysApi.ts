@@ -2,7 +2,6 @@ import { z } from 'zod'
 import { toAttributesBody } from '../api/itemSchemas'
 import type { AzureClient, AzureRequest, RequestOptions } from '../http/azureClient'
 import { buildVaultRequest, encodePath } from '../http/requests'
-import { isVaultError, VaultError } from '../http/VaultError'
 import type { ItemAttributes } from '../model/item'
 import type { VaultAddress } from '../model/vault'
 import { getKeyFamily, type KeyOperation, type KeyType, type KeyVersion, type PrivateJwk } from './key'
@@ -63,13 +62,8 @@ export function createKeysApi(client: AzureClient): KeysApi {
     return toKeyVersion(vault, await client.fetchJson(request, keyBodySchema))
   }
 
-  /** A cryptographic operation is a POST that changes nothing, so its failure has no unknown outcome. */
   async function fetchOperationValue<T>(request: AzureRequest, valueSchema: z.ZodType<T>): Promise<T> {
-    try {
-      return (await client.fetchJson(request, z.object({ value: valueSchema }))).value
-    } catch (error) {
-      throw isVaultError(error) ? new VaultError(error.kind, { ...error.details, isOutcomeUnknown: false }) : error
-    }
+    return (await client.fetchJson({ ...request, isReadOnly: true }, z.object({ value: valueSchema }))).value
   }
 
   return {

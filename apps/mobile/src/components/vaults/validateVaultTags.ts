@@ -2,9 +2,11 @@ import { fromTagEntries, type TagEntry } from '@keystow/core'
 import { t } from '@lingui/core/macro'
 import { validateTags } from '../forms/TagsField'
 
-/** Unlike an item, a vault can have more than 15 tags, and its tag names ignore letter case and exclude some signs. */
+export const MAX_VAULT_TAG_COUNT = 50
+
+/** Unlike an item's, a vault's tag names ignore letter case and exclude some signs. */
 export function validateVaultTags(entries: readonly TagEntry[]): string | undefined {
-  const entryError = entries.map((entry) => validateTags([entry])).find(Boolean)
+  const entryError = validateTags(entries, MAX_VAULT_TAG_COUNT)
   if (entryError) return entryError
   const names = entries.flatMap((entry) => Object.keys(fromTagEntries([entry]))).map((name) => name.toLowerCase())
   if (new Set(names).size < names.length) return t`Two tags have the same name.`

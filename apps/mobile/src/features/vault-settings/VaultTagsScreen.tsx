@@ -9,7 +9,7 @@ import { useForm } from '../../components/forms/useForm'
 import { useAction } from '../../components/hooks/useAction'
 import { FormScreen } from '../../components/navigation/FormScreen'
 import { useDiscardGuard } from '../../components/navigation/useDiscardGuard'
-import { validateVaultTags } from '../../components/vaults/validateVaultTags'
+import { MAX_VAULT_TAG_COUNT, validateVaultTags } from '../../components/vaults/validateVaultTags'
 import { useScope } from '../../stores/useScope'
 
 export function VaultTagsScreen({ vault }: { vault: Vault }): ReactNode {
@@ -35,6 +35,7 @@ export function VaultTagsScreen({ vault }: { vault: Vault }): ReactNode {
     <FormScreen title={t`Edit tags`} subtitle={vault.name} submitLabel={t`Save`} save={save} onSubmit={form.submitForm}>
       <Text color="secondary">{t`Tags label the vault in cost reports and policies. Anyone who can see the vault can read them.`}</Text>
       <TagsField
+        maxCount={MAX_VAULT_TAG_COUNT}
         value={form.values.tags}
         error={getFieldError(form, 'tags')}
         onChange={(entries) => form.setFieldValue('tags', entries)}

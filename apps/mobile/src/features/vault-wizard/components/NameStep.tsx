@@ -1,12 +1,5 @@
 import { isValidVaultName } from '@keystow/core'
-import {
-  findEnvironment,
-  MAX_NAME_LENGTHS,
-  type NameParts,
-  type NameSuggestion,
-  parseNameParts,
-  suggestNames,
-} from '@keystow/core/naming'
+import { findEnvironment, MAX_NAME_LENGTHS, type NameParts, parseNameParts, suggestNames } from '@keystow/core/naming'
 import type { VaultNameStatus } from '@keystow/core/vaults'
 import { Icon, ListRow, RowGroup, Section, Spinner, TextField, YStack } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
@@ -14,6 +7,7 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
 import SparklesIcon from 'lucide-react-native/icons/sparkles'
 import type { ReactNode } from 'react'
 import { ErrorNotice } from '../../../components/errors/ErrorViews'
+import { describeComponents } from '../../../components/format/nameSuggestions'
 import { bindTextField, type Form } from '../../../components/forms/formHelpers'
 import type { Request } from '../../../components/hooks/useRequest'
 import { useInventory } from '../../../stores/useInventory'
@@ -40,17 +34,6 @@ function inferNameParts({ name, resourceGroup, location }: VaultValues, subscrip
     environment: typedParts.environment ?? groupParts.environment ?? findEnvironment(subscriptionName),
     location,
   }
-}
-
-function describeComponents({ components }: NameSuggestion): string {
-  const labels = {
-    type: t`Type`,
-    workload: t`workload`,
-    environment: t`environment`,
-    region: t`region`,
-    number: t`number`,
-  }
-  return components.map((component) => labels[component]).join(', ')
 }
 
 export function NameStep({ form, subscriptionName, nameStatus }: NameStepProps): ReactNode {

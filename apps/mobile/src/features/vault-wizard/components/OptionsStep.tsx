@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { getSkuLabel } from '../../../components/format/labels'
 import { bindTextField, type Form, getFieldError } from '../../../components/forms/formHelpers'
 import { TagsField } from '../../../components/forms/TagsField'
+import { MAX_VAULT_TAG_COUNT } from '../../../components/vaults/validateVaultTags'
 import { getPermissionModelLabel } from '../../../components/vaults/vaultLabels'
 import type { VaultValues } from '../vaultForm'
 
@@ -57,6 +58,7 @@ export function OptionsStep({ form }: { form: Form<VaultValues> }): ReactNode {
         />
       </Field>
       <TagsField
+        maxCount={MAX_VAULT_TAG_COUNT}
         value={tags}
         error={getFieldError(form, 'tags')}
         onChange={(entries) => form.setFieldValue('tags', entries)}
