@@ -18,8 +18,8 @@ interface ExportSectionProps {
 
 function findExportObstacle({ item, isExportable }: ExportSectionProps, isOffline: boolean): string | undefined {
   if (!isExportable) return t`This key isn't exportable. It never leaves the vault.`
-  if (!item.enabled) return t`Enable the certificate first.`
-  return isOffline ? t`Not available offline.` : undefined
+  if (!item.enabled) return t`Enable the certificate to export its key.`
+  return isOffline ? t`Exporting the key needs a connection.` : undefined
 }
 
 export function ExportSection(props: ExportSectionProps): ReactNode {
@@ -33,7 +33,7 @@ export function ExportSection(props: ExportSectionProps): ReactNode {
   ] as const
 
   return (
-    <Section title={t`Export`}>
+    <Section title={t`Export`} note={obstacle}>
       <RowGroup>
         <ListRow
           icon={FileDownIcon}
@@ -46,7 +46,7 @@ export function ExportSection(props: ExportSectionProps): ReactNode {
           icon={FileKeyIcon}
           tone="certificate"
           title={t`Export private`}
-          subtitle={obstacle ?? t`With its key, protected by a password`}
+          subtitle={t`With its key, protected by a password`}
           isDisabled={obstacle !== undefined}
           onPress={() => router.navigate(getItemHref(item, '/export'))}
         />
