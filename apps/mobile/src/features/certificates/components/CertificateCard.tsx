@@ -1,7 +1,7 @@
-import { type ColorName, Icon, Text, useColors, XStack, YStack } from '@keystow/ui'
+import { type ColorName, Icon, Text, THEMES, useColors, XStack, YStack } from '@keystow/ui'
 import FileBadgeIcon from 'lucide-react-native/icons/file-badge'
 import type { ReactNode } from 'react'
-import { useColorScheme, View } from 'react-native'
+import { View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 
 const SEAL_SIZE = 240
@@ -39,7 +39,7 @@ function Seal({ color }: { color: ColorName }): ReactNode {
 }
 
 export function CertificateCard({ label, title, caption }: CertificateCardProps): ReactNode {
-  const { background, color } = CARD_COLORS[useColorScheme() === 'dark' ? 'dark' : 'light']
+  const { background, color } = CARD_COLORS[useColors() === THEMES.dark ? 'dark' : 'light']
   return (
     <YStack
       minH={156}

@@ -33,7 +33,7 @@ export function ExportSection(props: ExportSectionProps): ReactNode {
   ] as const
 
   return (
-    <Section title={t`Export`} note={obstacle}>
+    <Section title={t`Export`}>
       <RowGroup>
         <ListRow
           icon={FileDownIcon}
@@ -46,7 +46,7 @@ export function ExportSection(props: ExportSectionProps): ReactNode {
           icon={FileKeyIcon}
           tone="certificate"
           title={t`Export private`}
-          subtitle={t`With its key, protected by a password`}
+          subtitle={obstacle ?? t`With its key, protected by a password`}
           isDisabled={obstacle !== undefined}
           onPress={() => router.navigate(getItemHref(item, '/export'))}
         />
