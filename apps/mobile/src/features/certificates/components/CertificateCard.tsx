@@ -1,4 +1,4 @@
-import { type ColorName, Icon, Text, THEMES, useColors, XStack, YStack } from '@keystow/ui'
+import { type ColorName, Icon, Text, useColors, useThemeName, XStack, YStack } from '@keystow/ui'
 import FileBadgeIcon from 'lucide-react-native/icons/file-badge'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -39,7 +39,7 @@ function Seal({ color }: { color: ColorName }): ReactNode {
 }
 
 export function CertificateCard({ label, title, caption }: CertificateCardProps): ReactNode {
-  const { background, color } = CARD_COLORS[useColors() === THEMES.dark ? 'dark' : 'light']
+  const { background, color } = CARD_COLORS[useThemeName()]
   return (
     <YStack
       minH={156}
