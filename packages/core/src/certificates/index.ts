@@ -2,11 +2,11 @@ export * from './alternativeNames'
 export * from './certificateFiles'
 export {
   type CertificateOperation,
-  type CertificatePolicy,
+  
   CONTENT_TYPES,
   type KeyFileFormat,
 } from './certificateSchemas'
-export type { Certificate } from './certificatesApi'
+export type {  } from './certificatesApi'
 export * from './certificateWrites'
 export type { Contact } from './contactsApi'
 export type { CertificateChain } from './formats/chain'
@@ -19,7 +19,7 @@ export {
   type Issuer,
   type IssuerAdministrator,
   type IssuerInput,
-  type IssuerSummary,
+  
 } from './issuersApi'
 export * from './policySettings'
 export * from './subject'

@@ -106,9 +106,9 @@ describe('refused input', () => {
     expect(parseObject({ ...jwk, [name]: changedValue })).toEqual({ errorCode: 'inconsistent_key' })
   })
 
-  test('any value in any field gives a result and no exception', () => {
+  test('any value in any field gives a result and no exception', async () => {
     const fieldName = fc.constantFrom('kty', 'crv', 'n', 'd', 'p', 'x', 'keys', 'key', 'key_ops', 'use')
-    fc.assert(
+    await fc.assert(
       fc.property(fc.constantFrom(RSA_JWK, EC_JWK, {}), fieldName, fc.jsonValue(), (jwk, name, value) => {
         expect(parseObject({ ...jwk, [name]: value })).toBeInstanceOf(Object)
       }),

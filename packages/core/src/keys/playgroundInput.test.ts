@@ -44,8 +44,8 @@ test('a signature of the wrong length is refused', () => {
   expect(signature).toEqual({ type: 'wrongLength', byteCount: 2, limit: 256 })
 })
 
-test.each(['base64', 'base64url'])("%s matches Node's encoding and decodes to the same bytes", (encoding) => {
-  fc.assert(
+test.each(['base64', 'base64url'])("%s matches Node's encoding and decodes to the same bytes", async (encoding) => {
+  await fc.assert(
     fc.property(fc.uint8Array(), (bytes) => {
       const text = encodeBytes(base64, bytes, encoding)
       expect(text).toBe(Buffer.from(bytes).toString(encoding))

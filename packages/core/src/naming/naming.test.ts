@@ -32,13 +32,13 @@ describe('suggestNames', () => {
     ])
   })
 
-  test('returns only valid names for any text', () => {
+  test('returns only valid names for any text', async () => {
     const text = fc.oneof(fc.string({ maxLength: 120, size: 'max' }), fc.string({ unit: 'grapheme' }))
     const parts = fc.record({ workload: text, environment: text, location: text })
     const property = fc.property(fc.constantFrom(...RESOURCE_PREFIXES), parts, (prefix, input) =>
       getNames(prefix, input).every((name) => isValidResourceName(prefix, name))
     )
-    fc.assert(property, { seed: 1, numRuns: 500 })
+    await fc.assert(property, { seed: 1, numRuns: 500 })
   })
 })
 

@@ -66,9 +66,9 @@ describe('a list', () => {
     })
   })
 
-  test('accepted rules are read back unchanged', () => {
+  test('accepted rules are read back unchanged', async () => {
     const entry = fc.oneof(fc.ipV4(), fc.ipV4Extended(), fc.ipV6(), fc.string())
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(entry), (entries) => {
         const { ipRules } = parseIpList(entries.join('\n'), [])
         expect(parseIpList(ipRules.join(), [])).toEqual({ ipRules, refusedEntries: [] })

@@ -43,7 +43,7 @@ describe('ranking', () => {
     expect(findNames(items, 'key')).toEqual(['key', 'keystore', 'api-key', 'monkey', 'other'])
   })
 
-  test('a small limit returns the first results of a large one', () => {
+  test('a small limit returns the first results of a large one', async () => {
     const word = fc.string({ unit: fc.constantFrom('a', 'b', '-'), minLength: 1, maxLength: 5 })
     const item = fc.record({ name: word, tag: word, vaultName: fc.constantFrom('kv-a', 'kv-x') })
     const property = fc.property(
@@ -58,7 +58,7 @@ describe('ranking', () => {
         expect(searchInventory(state, { terms, limit }).items).toEqual(allItems.slice(0, limit))
       }
     )
-    fc.assert(property, { seed: 1, numRuns: 300 })
+    await fc.assert(property, { seed: 1, numRuns: 300 })
   })
 
   test.each([

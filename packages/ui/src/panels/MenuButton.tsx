@@ -17,16 +17,20 @@ export interface MenuAction {
   onPress(): unknown
 }
 
-export function ActionSheet({
-  actions,
-  ...sheetProps
-}: Omit<SheetProps, 'children'> & { actions: readonly MenuAction[] }): ReactNode {
+interface ActionSheetProps extends Omit<SheetProps, 'children'> {
+  actions: readonly MenuAction[]
+  /** Shown above the actions. */
+  children?: ReactNode
+}
+
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
+{children}
       <RowGroup>
         {actions.map(({ label, description, icon, isDestructive, isDisabled, onPress }) => (
           <ListRow
-            key={label}
+            key={`${label}/${description}`}
             title={label}
             subtitle={description}
             icon={icon}

@@ -8,13 +8,19 @@ import { ExpiryScreen } from '../../features/expiry/ExpiryScreen'
 import { useHasTemporaryScope } from '../../features/expiry/reminders/backgroundRefresh'
 import { ReminderEffects } from '../../features/expiry/reminders/ReminderEffects'
 import { SearchScreen } from '../../features/search/SearchScreen'
+import { QuickCopySheet } from '../../features/security/components/QuickCopySheet'
+import { AllowedAddressReminder } from '../../features/networking/allowed-addresses/AllowedAddressReminder'
 import { SettingsScreen } from '../../features/settings/SettingsScreen'
 import { VaultListScreen } from '../../features/vaults/VaultListScreen'
 
 // A deep link opens on top of the tabs, so that Back leads somewhere.
 export const unstable_settings = { anchor: '(tabs)' }
 
-const LIST_PANES = { index: VaultListScreen, expiry: ExpiryScreen, search: SearchScreen, settings: SettingsScreen }
+function VaultListPane(): ReactNode {
+  return <VaultListScreen notice={<AllowedAddressReminder />} />
+}
+
+const LIST_PANES = { index: VaultListPane, expiry: ExpiryScreen, search: SearchScreen, settings: SettingsScreen }
 
 export default function AccountLayout(): ReactNode {
   if (useHasTemporaryScope()) return null
@@ -26,6 +32,7 @@ export default function AccountLayout(): ReactNode {
             <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RouteErrorBoundary} />
           </SplitView>
         </StatusBanners>
+<QuickCopySheet />
       </ScopeProvider>
       <ReminderEffects />
     </>

@@ -1,5 +1,5 @@
 import type { ItemVersion } from '@keystow/core'
-import { ListRow, type MenuAction, RowGroup, Sheet, Text, XStack } from '@keystow/ui'
+import { ActionSheet, type MenuAction, Text, XStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import type { ReactNode } from 'react'
 import { formatDateTime, formatExpiry } from '../format/dates'
@@ -24,7 +24,7 @@ export function VersionSheet({ version, isOpen, actions, onClose, children }: Ve
   const createdAt = formatDateTime(version.createdAt)
 
   return (
-    <Sheet title={t`Version ${versionId}`} isOpen={isOpen} onClose={onClose}>
+    <ActionSheet actions={actions} title={t`Version ${versionId}`} isOpen={isOpen} onClose={onClose}>
       <XStack mt={-12} gap="1" flexWrap="wrap">
         <Text variant="caption" style={{ width: '100%' }}>
           {joinDetails(t`Created ${createdAt}`, formatExpiry(version.expires, now))}
@@ -32,23 +32,6 @@ export function VersionSheet({ version, isOpen, actions, onClose, children }: Ve
         <TagBadges tags={version.tags} />
       </XStack>
       {children}
-      <RowGroup>
-        {actions.map(({ label, description, icon, isDestructive, isDisabled, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={description}
-            icon={icon}
-            tone={isDestructive ? 'danger' : 'accent'}
-            trailing={null}
-            isDisabled={isDisabled}
-            onPress={() => {
-              onClose()
-              onPress()
-            }}
-          />
-        ))}
-      </RowGroup>
-    </Sheet>
+    </ActionSheet>
   )
 }

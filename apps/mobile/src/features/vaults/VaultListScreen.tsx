@@ -68,8 +68,14 @@ function EmptyVaultList({ query }: { query: string }): ReactNode {
   )
 }
 
-/** `accountButton` is shown on the phone's hero. */
-export function VaultListScreen({ accountButton }: { accountButton?: ReactNode }): ReactNode {
+interface VaultListScreenProps {
+  /** Shown on the phone's hero. */
+  accountButton?: ReactNode
+  /** Shown above the vaults. */
+  notice: ReactNode
+}
+
+export function VaultListScreen({ accountButton, notice }: VaultListScreenProps): ReactNode {
   const { inventory } = useScope()
   const isWide = useIsWide()
   const openVaultName = useGlobalSearchParams<{ vault?: string }>().vault
@@ -85,6 +91,7 @@ export function VaultListScreen({ accountButton }: { accountButton?: ReactNode }
         {vaults.size > 0 && <SearchField label={t`Search vaults`} value={queryText} onChangeText={setQueryText} />}
         <DiscoveryNotices />
         <CacheFailureNotice />
+{notice}
       </YStack>
     </YStack>
   )

@@ -53,7 +53,7 @@ test.each([
 
 const hostCounts = fc.array(fc.integer({ min: 1, max: 600 }), { minLength: 1, maxLength: 12 })
 
-test('planned subnets fit their hosts and the address space, and overlap nothing', () => {
+test('planned subnets fit their hosts and the address space, and overlap nothing', async () => {
   const existingCidrs = fc.array(fc.tuple(fc.nat(31), fc.integer({ min: 24, max: 28 })), { maxLength: 8 })
   let plannedCount = 0
   const property = fc.property(
@@ -80,14 +80,14 @@ test('planned subnets fit their hosts and the address space, and overlap nothing
       })
     }
   )
-  fc.assert(property, { seed: 9, numRuns: 300 })
+  await fc.assert(property, { seed: 9, numRuns: 300 })
   expect(plannedCount).toBeGreaterThan(150)
 })
 
-test('an empty address space is refused only when it has too few addresses', () => {
+test('an empty address space is refused only when it has too few addresses', async () => {
   const property = fc.property(hostCounts, (counts) => {
     const outcome = planSubnets('10.4.0.0/20', toRequests(...counts), [])
     return outcome.status === 'planned' || outcome.requiredCount > 4096
   })
-  fc.assert(property, { seed: 9, numRuns: 300 })
+  await fc.assert(property, { seed: 9, numRuns: 300 })
 })

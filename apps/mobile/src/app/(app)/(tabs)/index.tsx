@@ -3,6 +3,7 @@ import VaultIcon from 'lucide-react-native/icons/vault'
 import type { ReactNode } from 'react'
 import { SplitTabRoute } from '../../../components/shell/SplitView'
 import { AccountButton } from '../../../features/accounts/components/AccountButton'
+import { AllowedAddressReminder } from '../../../features/networking/allowed-addresses/AllowedAddressReminder'
 import { VaultListScreen } from '../../../features/vaults/VaultListScreen'
 
 export default function VaultsRoute(): ReactNode {
@@ -13,7 +14,7 @@ export default function VaultsRoute(): ReactNode {
       title={t`Select a vault`}
       message={t`Its secrets, keys and certificates appear here.`}
     >
-      <VaultListScreen accountButton={<AccountButton />} />
+      <VaultListScreen accountButton={<AccountButton />} notice={<AllowedAddressReminder />} />
     </SplitTabRoute>
   )
 }

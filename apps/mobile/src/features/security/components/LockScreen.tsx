@@ -9,6 +9,7 @@ import { useServices } from '../../../services/Services'
 import type { AccountScope } from '../../../stores/accountScope'
 import { getAppLock } from '../../../stores/appLock'
 import { getAuthenticationGuard } from '../authenticationGuard'
+import { getQuickCopyOffer } from '../quickCopyOffer'
 
 const MAX_ARTWORK_SIZE = 440
 
@@ -52,6 +53,7 @@ export function LockScreen({ scope }: { scope: AccountScope }): ReactNode {
 
   const unlock = useAction(async () => {
     const result = await getAuthenticationGuard(scope).authenticate(t`Unlock Keystow`, 0)
+    if (result === 'passed') getQuickCopyOffer(scope).open()
     // A device without a passcode has no way to unlock.
     if (result !== 'cancelled') appLock.unlock()
   })

@@ -1,4 +1,4 @@
-import { countExpiringItems, countReadVaults, getSyncProgress } from '@keystow/core/inventory'
+import { countExpiringItems, getSyncProgress } from '@keystow/core/inventory'
 import {
   ActionCard,
   ButtonRow,
@@ -11,7 +11,7 @@ import {
   XStack,
   YStack,
 } from '@keystow/ui'
-import { plural, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import { router } from 'expo-router'
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock'
 import PlusIcon from 'lucide-react-native/icons/plus'
@@ -23,16 +23,10 @@ import { formatAge } from '../../../components/format/dates'
 import { joinDetails } from '../../../components/format/labels'
 import { useNow } from '../../../components/hooks/useNow'
 import { useOpenScreen } from '../../../components/navigation/navigation'
+import { useCoverageText } from '../../../components/vaults/useCoverageText'
 import { useSettings } from '../../../stores/settings'
 import { useInventory, useOrganizationName } from '../../../stores/useInventory'
 import { useIsOffline, useScope } from '../../../stores/useScope'
-
-function useCoverageText(): string | null {
-  const readCount = useInventory(countReadVaults)
-  const vaultCount = useInventory((state) => state.vaults.size)
-  if (vaultCount === 0) return null
-  return plural(vaultCount, { one: `${readCount} of # vault read`, other: `${readCount} of # vaults read` })
-}
 
 /** Lies in the gap below the title, so that nothing moves when a sync starts or ends. */
 function SyncProgress(): ReactNode {
