@@ -57,6 +57,7 @@ export function createFakeDevice(overrides: Pick<Services, 'fetch' | 'authorizat
     base64: { encode: base64.encode, decode: (text) => base64.decode(text) as Uint8Array<ArrayBuffer> },
     clock,
     clipboard: createTimedClipboard(fakes.clipboard, clock, webCrypto),
+    setAppearance: () => undefined,
     DateTimePicker: FakeDateTimePicker,
     loadDemoCloud: async () => createDemoCloud(webCrypto),
     ...overrides,

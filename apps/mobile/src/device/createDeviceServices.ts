@@ -2,6 +2,7 @@ import { createTimedClipboard } from '@keystow/core/clipboard'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fetch } from 'expo/fetch'
 import Constants from 'expo-constants'
+import { Appearance } from 'react-native'
 import type { Services } from '../services/Services'
 import { createDeviceAuthorization } from './authorization'
 import { deviceClipboard } from './clipboard'
@@ -34,6 +35,7 @@ export function createDeviceServices(): Omit<Services, 'loadDemoCloud'> {
     clock: deviceClock,
     screenProtection: createDeviceScreenProtection(),
     onDeviceModel: createOnDeviceModel(),
+    setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
     DateTimePicker: DeviceDateTimePicker,
   }
 }

@@ -43,6 +43,8 @@ export interface Services {
   clock: Clock
   screenProtection: ScreenProtection
   onDeviceModel: OnDeviceModel
+  /** Makes keyboards and system pickers follow the app's appearance setting. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void
   DateTimePicker: ComponentType<DateTimePickerProps>
   loadDemoCloud(): Promise<DemoCloud>
 }

@@ -1,6 +1,6 @@
 export * from './BackupFileError'
 export * from './backupFile'
-export type { Backup,  BackupManifest } from './backupPayload'
+export type { Backup, BackupManifest } from './backupPayload'
 export type { BatchOptions, BatchProgress, ItemFailure } from './batch'
 export * from './collectBackup'
 export * from './restoreBackup'

@@ -2,11 +2,10 @@ export * from './alternativeNames'
 export * from './certificateFiles'
 export {
   type CertificateOperation,
-  
   CONTENT_TYPES,
   type KeyFileFormat,
 } from './certificateSchemas'
-export type {  } from './certificatesApi'
+export type {} from './certificatesApi'
 export * from './certificateWrites'
 export type { Contact } from './contactsApi'
 export type { CertificateChain } from './formats/chain'
@@ -19,7 +18,6 @@ export {
   type Issuer,
   type IssuerAdministrator,
   type IssuerInput,
-  
 } from './issuersApi'
 export * from './policySettings'
 export * from './subject'

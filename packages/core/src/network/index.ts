@@ -1,4 +1,4 @@
-export type { ConnectionDecision,  EndpointConnection } from './connectionsApi'
+export type { ConnectionDecision, EndpointConnection } from './connectionsApi'
 export * from './dataAccess'
 export * from './endpointDns'
 export * from './endpointSetup'

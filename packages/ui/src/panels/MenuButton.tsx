@@ -26,7 +26,7 @@ interface ActionSheetProps extends Omit<SheetProps, 'children'> {
 export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
-{children}
+      {children}
       <RowGroup>
         {actions.map(({ label, description, icon, isDestructive, isDisabled, onPress }) => (
           <ListRow

@@ -7,9 +7,9 @@ import { StatusBanners } from '../../components/shell/StatusBanners'
 import { ExpiryScreen } from '../../features/expiry/ExpiryScreen'
 import { useHasTemporaryScope } from '../../features/expiry/reminders/backgroundRefresh'
 import { ReminderEffects } from '../../features/expiry/reminders/ReminderEffects'
+import { AllowedAddressReminder } from '../../features/networking/allowed-addresses/AllowedAddressReminder'
 import { SearchScreen } from '../../features/search/SearchScreen'
 import { QuickCopySheet } from '../../features/security/components/QuickCopySheet'
-import { AllowedAddressReminder } from '../../features/networking/allowed-addresses/AllowedAddressReminder'
 import { SettingsScreen } from '../../features/settings/SettingsScreen'
 import { VaultListScreen } from '../../features/vaults/VaultListScreen'
 
@@ -32,7 +32,7 @@ export default function AccountLayout(): ReactNode {
             <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RouteErrorBoundary} />
           </SplitView>
         </StatusBanners>
-<QuickCopySheet />
+        <QuickCopySheet />
       </ScopeProvider>
       <ReminderEffects />
     </>

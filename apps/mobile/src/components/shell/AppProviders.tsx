@@ -28,6 +28,10 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const baseTheme = themeName === 'dark' ? DarkTheme : DefaultTheme
 
   useEffect(() => {
+    services.setAppearance(appearance)
+  }, [services, appearance])
+
+  useEffect(() => {
     if (isReady) hideSplashScreen()
   }, [isReady])
 

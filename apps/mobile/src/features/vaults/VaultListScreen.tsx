@@ -91,7 +91,7 @@ export function VaultListScreen({ accountButton, notice }: VaultListScreenProps)
         {vaults.size > 0 && <SearchField label={t`Search vaults`} value={queryText} onChangeText={setQueryText} />}
         <DiscoveryNotices />
         <CacheFailureNotice />
-{notice}
+        {notice}
       </YStack>
     </YStack>
   )

@@ -1,4 +1,4 @@
-import type { ItemKind, KnownVault } from '@keystow/core'
+import { hasVaultResource, type ItemKind, type KnownVault } from '@keystow/core'
 import { filterByName, groupItemsByStatus, ITEM_STATUS_FILTERS, type ItemStatusFilter } from '@keystow/core/inventory'
 import { GroupedList, PAGE_MARGIN, RadioChips, SearchField, StateView, YStack } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
@@ -12,6 +12,7 @@ import { VaultErrorState } from '../../../components/vaults/VaultErrorState'
 import { useSettings } from '../../../stores/settings'
 import { useItemList } from '../../../stores/useInventory'
 import { useIsOffline, useScope } from '../../../stores/useScope'
+import { FirewallBlockedTab } from './FirewallBlockedTab'
 import { ListStatus } from './ListStatus'
 import { NotSavedState } from './NotSavedState'
 
@@ -39,12 +40,17 @@ function EmptyItemList({ vault, kind }: ItemListTabProps): ReactNode {
 
 export function ItemListTab({ vault, kind }: ItemListTabProps): ReactNode {
   const { inventory } = useScope()
-  const { items } = useItemList(vault.name, kind)
+  const { items, error, isSyncing, syncedAt } = useItemList(vault.name, kind)
+  const isOffline = useIsOffline()
   const [queryText, setQueryText] = useState('')
   const [statusFilter, setStatusFilter] = useState<ItemStatusFilter>('all')
   const itemsByStatus = groupItemsByStatus(items, useNow(), useSettings().thresholds)
   const rows = filterByName(itemsByStatus[statusFilter], queryText)
   const syncVault = (): Promise<void> => inventory.syncVault(vault.name)
+
+  const clientAddress = syncedAt === null && !isSyncing && !isOffline && error?.details.clientAddress
+  if (clientAddress && hasVaultResource(vault))
+    return <FirewallBlockedTab vault={vault} clientAddress={clientAddress} />
 
   const filterLabel = { secret: t`Filter secrets`, key: t`Filter keys`, certificate: t`Filter certificates` }[kind]
   const statusLabels = { all: t`All`, expiring: t`Expiring`, disabled: t`Disabled` }
