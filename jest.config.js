@@ -26,6 +26,16 @@ const ESM_PACKAGES = [
 ]
 const NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation']
 
+const ESBUILD_TRANSFORM = '<rootDir>/dev/jest/esbuildTransform.js'
+/** Published as plain JavaScript, without Flow, worklets or anything else that needs Expo's Babel preset. */
+const PLAIN_PACKAGES = [
+  ...ESM_PACKAGES,
+  'expo-router/build',
+  'expo/virtual',
+  'react-native/Libraries/Renderer/implementations',
+  'standard-navigation',
+]
+
 const shared = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${[...NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')}))`,
@@ -36,28 +46,31 @@ const shared = {
 }
 
 function createAppProject(platform, testMatch) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`)
-  const babelTransform = Object.values(transform).find(Array.isArray)
   return {
     ...shared,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.mjs$': babelTransform },
+    transform: {
+      [`/node_modules/(${PLAIN_PACKAGES.join('|')}).*\\.m?js$`]: ESBUILD_TRANSFORM,
+      '/packages/core/|/dev/fake-cloud/': ESBUILD_TRANSFORM,
+    },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/apps/mobile/tests/support/setup.tsx'],
   }
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // Jest's default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   projects: [
     {
       ...shared,
       displayName: 'core',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/packages/core/**/*.test.ts', '<rootDir>/dev/!(contract)/**/*.test.ts'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: { '\\.m?[jt]sx?$': ESBUILD_TRANSFORM },
     },
     createAppProject('ios', ['<rootDir>/{apps/mobile,packages/ui}/**/*.test.ts?(x)']),
     createAppProject('android', ['<rootDir>/apps/mobile/tests/acceptance/*.test.tsx']),

@@ -1,4 +1,3 @@
-import { createHttpHeaders } from '@azure/core-rest-pipeline'
 import {
   createFakeCloud,
   createFakeVaultApi,
@@ -9,21 +8,7 @@ import {
   seedSampleCompany,
 } from '@keystow/fake-cloud'
 import { findRequestProblems } from './openApi'
-
-/** Lets Microsoft's SDK clients send their requests to `cloud`. No request leaves the process. */
-function createSdkHttpClient(cloud) {
-  return {
-    async sendRequest(request) {
-      const response = await cloud.fetch(request.url, {
-        method: request.method,
-        headers: request.headers.toJSON(),
-        body: request.body,
-      })
-      const headers = createHttpHeaders(Object.fromEntries(response.headers))
-      return { request, status: response.status, headers, bodyAsText: await response.text() }
-    },
-  }
-}
+import { createSdkHttpClient } from './sdkHttpClient'
 
 /** The sample company, with the app's client and the credential and options for Microsoft's clients. */
 export function createSampleCloud() {

@@ -9,6 +9,19 @@ const ROOT_DIRECTORY = path.join(__dirname, '../../..')
 /** Longer than a sheet's or a toast's entrance and a few of the fake cloud's round trips. */
 const SETTLE_TIME_MS = 500
 
+function findSmallTargets(page) {
+  const controls = page.locator(
+    'button, input, select, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]'
+  )
+  return controls
+    .filter({ visible: true })
+    .evaluateAll((elements) =>
+      elements
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map((element) => `target under 44 points: ${element.ariaLabel ?? element.textContent}`)
+    )
+}
+
 function createAppDriver(page, origin, projectName) {
   /** The fake cloud's state does not survive this page load. */
   async function open(url = '/') {
@@ -55,7 +68,7 @@ function createAppDriver(page, origin, projectName) {
       return (await page.evaluateHandle('globalThis.keystowPreview')).evaluate(script, argument)
     },
 
-    /** Saves `screenshots/{viewport}-{theme}/{name}.png`. In the accessibility project, runs axe instead. */
+    /** Saves `screenshots/{viewport}-{theme}/{name}.png`. In the accessibility project, runs axe and measures the targets instead. */
     async capture(name) {
       await page.waitForTimeout(SETTLE_TIME_MS)
       if (projectName.startsWith('screenshots-')) {
@@ -68,7 +81,7 @@ function createAppDriver(page, origin, projectName) {
         .flatMap(({ id, nodes }) =>
           nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`)
         )
-      expect.soft(seriousViolations, name).toEqual([])
+      expect.soft([...seriousViolations, ...(await findSmallTargets(page))], name).toEqual([])
     },
   }
 }

@@ -1,20 +1,23 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { AppState, Platform } from 'react-native'
 
+/** A query costs far more real time than advancing the fake timers, so it is repeated rarely. */
+const POLL_OPTIONS = { interval: 250 }
+
 /** Presses the control named `name`. While a sheet is open, only its controls are considered. */
 export async function press(name, role = 'button') {
-  await screen.findAllByRole(role, { name })
+  await screen.findAllByRole(role, { name }, POLL_OPTIONS)
   const [sheet] = screen.container.queryAll((element) => element.props.role === 'dialog').reverse()
   await fireEvent.press((sheet ? within(sheet) : screen).getByRole(role, { name }))
 }
 
 /** Presses the list row that shows `text`. */
 export async function pressRow(text) {
-  await fireEvent.press(await screen.findByText(text))
+  await fireEvent.press(await screen.findByText(text, {}, POLL_OPTIONS))
 }
 
 export async function typeText(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text)
+  await fireEvent.changeText(await screen.findByLabelText(label, {}, POLL_OPTIONS), text)
 }
 
 /** Chooses the option labelled `optionLabel` in the `PickerField` labelled `label`. */

@@ -7,6 +7,8 @@ const TICK_MS = 2
  * Until `operation` settles, each fake millisecond therefore takes a real one, so that no query times out early.
  */
 async function runInRealTime(operation) {
+  // The fake timers may be installed or removed before the operation settles.
+  const { setInterval, clearInterval } = globalThis
   const timer = setInterval(() => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, TICK_MS), TICK_MS)
   try {
     return await operation

@@ -1,14 +1,13 @@
 import { z } from 'zod'
 import type { AzureClient, RequestOptions } from '../http/azureClient'
-import { collectPages, iteratePages } from '../http/paging'
-import { API_VERSIONS, buildManagementRequest, buildVaultRequest, encodePath } from '../http/requests'
+import { collectPages, fetchPage, iteratePages } from '../http/paging'
+import { API_VERSIONS, buildManagementRequest, encodePath } from '../http/requests'
 import { VaultError } from '../http/VaultError'
-import { ITEM_COLLECTIONS, type ItemKind, type VaultItem } from '../model/item'
+import type { ItemKind, VaultItem } from '../model/item'
 import type { Subscription, Tenant, Vault, VaultAddress } from '../model/vault'
 import { itemBodySchema, toVaultItem } from './itemSchemas'
+import { buildListRequest } from './itemsApi'
 import { toVault, vaultBodySchema } from './vaultSchema'
-
-export const ITEM_PAGE_SIZE = 25
 
 // Resource Graph pages only a result that has `id`, and only an ordered one consistently.
 const VAULT_QUERY = [
@@ -49,8 +48,6 @@ const queryResultSchema = z.object({
   $skipToken: z.string().nullish(),
   resultTruncated: z.string().nullish(),
 })
-
-const itemPageSchema = z.object({ value: z.array(itemBodySchema).nullish(), nextLink: z.string().nullish() })
 
 export function createDiscoveryApi(client: AzureClient): DiscoveryApi {
   function listAll<T>(
@@ -108,10 +105,9 @@ export function createDiscoveryApi(client: AzureClient): DiscoveryApi {
     },
 
     async listItemPage(vault, kind, link, options) {
-      const query = { maxresults: String(ITEM_PAGE_SIZE), ...(kind === 'certificate' && { includePending: 'true' }) }
-      const request = buildVaultRequest(vault, 'GET', `/${ITEM_COLLECTIONS[kind]}`, { query, ...options })
-      const { value, nextLink } = await client.fetchJson({ ...request, url: link ?? request.url }, itemPageSchema)
-      return { items: (value ?? []).map((body) => toVaultItem(vault, kind, body)), nextLink: nextLink || null }
+      const request = buildListRequest(vault, kind, options)
+      const { entries, nextLink } = await fetchPage(client, { ...request, url: link ?? request.url }, itemBodySchema)
+      return { items: entries.map((body) => toVaultItem(vault, kind, body)), nextLink }
     },
   }
 }

@@ -1,4 +1,4 @@
-import type { AzureClient, RequestOptions } from '../http/azureClient'
+import type { AzureClient, AzureRequest, RequestOptions } from '../http/azureClient'
 import { iteratePages } from '../http/paging'
 import { buildVaultRequest, encodePath } from '../http/requests'
 import { catchNotFound } from '../http/VaultError'
@@ -23,7 +23,21 @@ import {
 } from './itemSchemas'
 import { runPurge, runRecovery, waitForTransition } from './transitions'
 
-const PAGE_QUERY = { maxresults: '25' }
+export const ITEM_PAGE_SIZE = 25
+const PAGE_QUERY = { maxresults: String(ITEM_PAGE_SIZE) }
+
+export function buildListRequest(
+  vault: VaultAddress,
+  kind: ItemKind,
+  options?: RequestOptions,
+  status: 'live' | 'deleted' = 'live'
+): AzureRequest {
+  const query = kind === 'certificate' ? { ...PAGE_QUERY, includePending: 'true' } : PAGE_QUERY
+  return buildVaultRequest(vault, 'GET', `/${status === 'deleted' ? 'deleted' : ''}${ITEM_COLLECTIONS[kind]}`, {
+    query,
+    ...options,
+  })
+}
 
 export interface ItemTarget {
   kind: ItemKind
@@ -62,9 +76,6 @@ function getDeletedItemPath({ kind, name }: ItemTarget): string {
 }
 
 export function createItemsApi(client: AzureClient): ItemsApi {
-  const getListQuery = (kind: ItemKind): Record<string, string> =>
-    kind === 'certificate' ? { ...PAGE_QUERY, includePending: 'true' } : PAGE_QUERY
-
   async function findDeleted(
     vault: VaultAddress,
     item: ItemTarget,
@@ -93,7 +104,7 @@ export function createItemsApi(client: AzureClient): ItemsApi {
     list: (vault, kind, options) =>
       iteratePages(
         client,
-        buildVaultRequest(vault, 'GET', `/${ITEM_COLLECTIONS[kind]}`, { query: getListQuery(kind), ...options }),
+        buildListRequest(vault, kind, options),
         itemBodySchema.transform((body) => toVaultItem(vault, kind, body))
       ),
 
@@ -129,7 +140,7 @@ export function createItemsApi(client: AzureClient): ItemsApi {
     listDeleted: (vault, kind, options) =>
       iteratePages(
         client,
-        buildVaultRequest(vault, 'GET', `/deleted${ITEM_COLLECTIONS[kind]}`, { query: getListQuery(kind), ...options }),
+        buildListRequest(vault, kind, options, 'deleted'),
         deletedItemBodySchema.transform((body) => toDeletedItem(vault, kind, body))
       ),
 

@@ -51,14 +51,9 @@ function resolveTarget(cloud: Cloud, urlText: string): { url: URL; audience: Aud
 
 /** Flags the failures after which Azure may still have applied a write. */
 function markUnknownOutcome(error: unknown, request: AzureRequest): unknown {
-  if (
-    request.method === 'GET' ||
-    request.isReadOnly ||
-    !isVaultError(error, 'timeout', 'unreachable', 'server', 'invalidResponse')
-  ) {
-    return error
-  }
-  return new VaultError(error.kind, { ...error.details, isOutcomeUnknown: true })
+  if (!isVaultError(error, 'timeout', 'unreachable', 'server', 'invalidResponse')) return error
+  const isWrite = request.method !== 'GET' && !request.isReadOnly
+  return new VaultError(error.kind, { ...error.details, isOutcomeUnknown: isWrite })
 }
 
 export function createAzureClient({ cloud, transport, tokens, signal: scopeSignal }: AzureClientOptions): AzureClient {

@@ -1,7 +1,26 @@
 import { z } from 'zod'
-import { type AzureClient, type AzureRequest, parseBody } from './azureClient'
+import { memoizeByOwner } from '../memoizeByOwner'
+import type { AzureClient, AzureRequest } from './azureClient'
 
-const pageSchema = z.object({ value: z.array(z.unknown()).nullish(), nextLink: z.string().nullish() })
+export interface Page<T> {
+  entries: T[]
+  /** Null on the last page. */
+  nextLink: string | null
+}
+
+/** Building a schema costs more than parsing a page with it. */
+const getPageSchema = memoizeByOwner((entrySchema: z.ZodType) =>
+  z.object({ value: z.array(entrySchema).nullish(), nextLink: z.string().nullish() })
+)
+
+export async function fetchPage<T>(
+  client: AzureClient,
+  request: AzureRequest,
+  entrySchema: z.ZodType<T>
+): Promise<Page<T>> {
+  const { value, nextLink } = await client.fetchJson(request, getPageSchema(entrySchema))
+  return { entries: (value ?? []) as T[], nextLink: nextLink || null }
+}
 
 /** Yields each page, empty ones included. The next page is requested only when the consumer asks for it. */
 export async function* iteratePages<T>(
@@ -9,10 +28,10 @@ export async function* iteratePages<T>(
   request: AzureRequest,
   entrySchema: z.ZodType<T>
 ): AsyncGenerator<T[]> {
-  let url: string | null | undefined = request.url
+  let url: string | null = request.url
   while (url) {
-    const page: z.infer<typeof pageSchema> = await client.fetchJson({ ...request, url }, pageSchema)
-    yield (page.value ?? []).map((entry) => parseBody(entry, entrySchema))
+    const page: Page<T> = await fetchPage(client, { ...request, url }, entrySchema)
+    yield page.entries
     url = page.nextLink
   }
 }

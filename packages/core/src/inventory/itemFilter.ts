@@ -1,6 +1,6 @@
 import { memoizeByOwner } from '../memoizeByOwner'
 import { getExpirySeverity } from '../model/expiryStatus'
-import type { VaultItem } from '../model/item'
+import { isPendingCertificate, type VaultItem } from '../model/item'
 
 export const ITEM_STATUS_FILTERS = ['all', 'expiring', 'disabled'] as const
 export type ItemStatusFilter = (typeof ITEM_STATUS_FILTERS)[number]
@@ -26,7 +26,11 @@ export function groupItemsByStatus(
     group.push(item)
   }
   expiring.sort((first, second) => (first.expires ?? 0) - (second.expires ?? 0))
-  return { all: expiring.concat(others), expiring, disabled: itemsByName.filter(({ enabled }) => !enabled) }
+  return {
+    all: expiring.concat(others),
+    expiring,
+    disabled: itemsByName.filter((item) => !item.enabled && !isPendingCertificate(item)),
+  }
 }
 
 /** Keeps the entries whose name contains `queryText`, ignoring case and surrounding spaces. */

@@ -1,4 +1,5 @@
-import { ITEM_PAGE_SIZE, type ItemPage } from '../api/discoveryApi'
+import type { ItemPage } from '../api/discoveryApi'
+import { ITEM_PAGE_SIZE } from '../api/itemsApi'
 import { getBackoffMs } from '../http/retryDelay'
 import { sleep } from '../http/sleep'
 import { isVaultError } from '../http/VaultError'

@@ -47,6 +47,11 @@ export function isSameName(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase()
 }
 
+/** Azure lists a certificate that has not been issued as disabled, with provisional dates. */
+export function isPendingCertificate({ kind, thumbprint }: VaultItem): boolean {
+  return kind === 'certificate' && thumbprint === null
+}
+
 /** Returns a key that is unique within an account. */
 export function getItemKey({ vaultName, kind, name }: ItemReference): string {
   return `${vaultName}/${kind}/${name.toLowerCase()}`

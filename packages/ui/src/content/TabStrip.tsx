@@ -4,6 +4,7 @@ import { Divider, XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { Touchable } from '../base/Touchable'
 import type { Option } from '../forms/Option'
+import { useIsLargeText } from '../layout/windowSize'
 import { MIN_TOUCH_SIZE } from '../theme/tamaguiConfig'
 
 /** With less room than this per tab, the labels get smaller and spread across the strip. */
@@ -17,6 +18,7 @@ interface TabStripProps<Value extends string> {
 
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>): ReactNode {
   const [width, setWidth] = useState(0)
+  const isLargeText = useIsLargeText()
   const isCompact = tabs.length > 3 && width < tabs.length * SPACIOUS_TAB_WIDTH
   return (
     <YStack onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -24,7 +26,7 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
         <XStack
           role="tablist"
           grow={1}
-          gap={isCompact ? '1' : '5'}
+          gap={isCompact && !isLargeText ? '1' : '5'}
           justify={isCompact ? 'space-between' : 'flex-start'}
         >
           {tabs.map((tab) => (

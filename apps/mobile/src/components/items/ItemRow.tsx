@@ -1,4 +1,4 @@
-import type { VaultItem } from '@keystow/core'
+import { isPendingCertificate, type VaultItem } from '@keystow/core'
 import { Badge, ListRow } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import type { ReactNode } from 'react'
@@ -25,7 +25,8 @@ export function ItemRow({ item, title = item.name, subtitle, isSelected }: ItemR
   const badge = useItemBadge(item)
   // The expiry badge takes the place of the "Disabled" badge.
   const isDisabledInText = useExpirySeverity(item.expires) !== null && !item.enabled
-  const summary = item.contentType ? getContentTypeLabel(item.contentType) : formatExpiry(item.expires, now)
+  const validity = isPendingCertificate(item) ? t`Not issued yet` : formatExpiry(item.expires, now)
+  const summary = item.contentType ? getContentTypeLabel(item.contentType) : validity
 
   return (
     <ListRow

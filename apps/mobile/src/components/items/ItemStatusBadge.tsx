@@ -1,4 +1,4 @@
-import { type ExpirySeverity, getExpirySeverity, type VaultItem } from '@keystow/core'
+import { type ExpirySeverity, getExpirySeverity, isPendingCertificate, type VaultItem } from '@keystow/core'
 import { Badge, type BadgeProps, type Tone } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import CheckIcon from 'lucide-react-native/icons/check'
@@ -31,7 +31,7 @@ export function useItemBadge(item: VaultItem): BadgeProps | null {
     const description = severity === 'critical' ? t`${expiry}, urgent` : expiry
     return { tone: SEVERITY_TONES[severity], icon: ClockIcon, label: formatDuration(item.expires - now), description }
   }
-  if (item.kind === 'certificate' && item.thumbprint === null) return { tone: 'certificate', label: t`Pending` }
+  if (isPendingCertificate(item)) return { tone: 'certificate', label: t`Pending` }
   return item.enabled ? null : { label: t`Disabled` }
 }
 

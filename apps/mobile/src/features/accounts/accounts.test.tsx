@@ -70,6 +70,7 @@ describe('sign-in', () => {
     const { cloud, authorizationRequests } = await renderApp({ url: '/vaults/kv-sandbox-dev/new-secret' })
     cloud.faults.add({ type: 'claimsChallenge', matches: isWriteRequest, count: 1 })
     await typeText('Name', 'pager-token')
+    await typeText('Value', 'hunter2')
     await press('Save')
 
     await press('Sign in')

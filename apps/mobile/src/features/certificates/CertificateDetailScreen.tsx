@@ -1,4 +1,5 @@
 import type { VaultItem } from '@keystow/core'
+import { isPendingCertificate } from '@keystow/core'
 import { getDisplayName } from '@keystow/core/certificates'
 import { Button, type MenuAction, MessageBox, Section } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
@@ -71,7 +72,7 @@ export function CertificateDetailScreen({ vault, item }: ItemScreenProps): React
   const deletion = useDeleteItem({ vault, item }, useAuthenticate())
   const details = request.data
   const { notBefore, expires, enabled } = item
-  const isIssued = item.thumbprint !== null
+  const isIssued = !isPendingCertificate(item)
   const isPending = details?.operation?.status === 'inProgress'
   const failedAction = [renewal, toggle, deletion].find(({ error }) => error)
 
