@@ -27,12 +27,15 @@ const ESM_PACKAGES = [
 const NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation']
 
 const ESBUILD_TRANSFORM = '<rootDir>/dev/jest/esbuildTransform.js'
-/** Published as plain JavaScript, without Flow, worklets or anything else that needs Expo's Babel preset. */
+/** These need neither Flow nor Expo's Babel preset. No test runs a worklet, whose compilation is the slowest step. */
 const PLAIN_PACKAGES = [
   ...ESM_PACKAGES,
   'expo-router/build',
   'expo/virtual',
   'react-native/Libraries/Renderer/implementations',
+  'react-native-gesture-handler/lib',
+  'react-native-reanimated/(lib|src)',
+  'react-native-svg/lib',
   'standard-navigation',
 ]
 
@@ -52,7 +55,7 @@ function createAppProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     transform: {
-      [`/node_modules/(${PLAIN_PACKAGES.join('|')}).*\\.m?js$`]: ESBUILD_TRANSFORM,
+      [`/node_modules/(${PLAIN_PACKAGES.join('|')}).*\\.m?[jt]sx?$`]: ESBUILD_TRANSFORM,
       '/packages/core/|/dev/fake-cloud/': ESBUILD_TRANSFORM,
     },
     resolver: 'react-native-reanimated/jest/resolver',

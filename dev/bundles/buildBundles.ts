@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs'
 import path from 'node:path'
 import { checkBundle } from './checkBundle'
 import { checkAndroidProject, checkIosProject } from './checkNativeProjects'
+import { checkStartupPath } from './checkStartupPath'
 
 const APP_DIRECTORY = path.join(__dirname, '../../apps/mobile')
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist')
@@ -16,6 +17,8 @@ function runExpo(...args: string[]): void {
     stdio: ['ignore', 'ignore', 'inherit'],
   })
 }
+
+checkStartupPath(APP_DIRECTORY)
 
 runExpo('export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', OUTPUT_DIRECTORY)
 for (const platform of PLATFORMS) checkBundle(OUTPUT_DIRECTORY, platform)

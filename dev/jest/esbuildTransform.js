@@ -6,7 +6,7 @@ module.exports = {
     return transformSync(source, {
       // For an .mjs name, esbuild would treat a converted module's whole `exports` object as its default export.
       sourcefile: filename.replace(/\.mjs$/, '.js'),
-      loader: filename.endsWith('.ts') ? 'ts' : 'jsx',
+      loader: filename.match(/\.(tsx?)$/)?.[1] ?? 'jsx',
       jsx: 'automatic',
       format: 'cjs',
       target: 'node24',
