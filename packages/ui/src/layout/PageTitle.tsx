@@ -13,14 +13,14 @@ interface PageTitleProps {
 
 export function PageTitle({ title, subtitle, actions }: PageTitleProps): ReactNode {
   return (
-    <XStack gap="3" items="flex-start">
-      <YStack flex={1} gap="0.5">
-        <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+    <YStack gap={actions ? 0 : '0.5'}>
+      <XStack gap="3">
+        <Text fill variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </YStack>
-      {actions ? <XStack gap="3">{actions}</XStack> : null}
-    </XStack>
+        {actions ? <XStack gap="3">{actions}</XStack> : null}
+      </XStack>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+    </YStack>
   )
 }

@@ -3,7 +3,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert'
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
 import XIcon from 'lucide-react-native/icons/x'
 import { createContext, type ReactNode, use, useEffect, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import Animated, { FadeInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { TextButton } from '../base/Button'
@@ -17,6 +17,7 @@ import { PAGE_MARGIN } from '../theme/tamaguiConfig'
 
 const SHORT_DURATION_MS = 3500
 const LONG_DURATION_MS = 8000
+const MAX_TOAST_WIDTH = 520
 
 export interface ToastOptions {
   message: string
@@ -48,6 +49,7 @@ const styles = StyleSheet.create({
 function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastOptions; onClose(): void }): ReactNode {
   const { t } = useLingui()
   const insets = useSafeAreaInsets()
+  const maxWidth = Math.min(useWindowDimensions().width - 2 * PAGE_MARGIN, MAX_TOAST_WIDTH)
   useAnnouncement(message)
 
   function handleAction(): void {
@@ -60,21 +62,21 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
       <XStack
         role="status"
         pointerEvents={action ? 'auto' : 'none'}
-        maxW="100%"
+        maxW={maxWidth}
         minH={48}
         gap="3"
         px="4"
         rounded="control"
-        backgroundColor="text"
+        backgroundColor="panelControl"
       >
-        <Icon icon={isError ? CircleAlertIcon : CircleCheckIcon} color="background" />
-        <Text color="background" style={{ paddingVertical: 12, maxWidth: 440 }}>
+        <Icon icon={isError ? CircleAlertIcon : CircleCheckIcon} color="panelText" />
+        <Text color="panelText" numberOfLines={3} style={{ marginVertical: 12 }}>
           {message}
         </Text>
         {action && (
           <XStack shrink={0} mr="-3">
-            <TextButton label={action.label} color="accentTint" onPress={handleAction} />
-            <IconButton variant="plain" color="background" icon={XIcon} label={t`Dismiss`} onPress={onClose} />
+            <TextButton label={action.label} color="panelText" isUnderlined onPress={handleAction} />
+            <IconButton variant="plain" color="panelText" icon={XIcon} label={t`Dismiss`} onPress={onClose} />
           </XStack>
         )}
       </XStack>
