@@ -1,4 +1,6 @@
 import { X509Certificate } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
 import {
   applyPolicySettings,
   createImportPayload,
@@ -67,13 +69,18 @@ describe("OpenSSL's files", () => {
     ['rsa', '-keypbe NONE -certpbe NONE -nomac', ''],
     ['rsa', '-nomac', PASSWORD],
     ['rsa', '-noiter -nomaciter -macalg sha224', 'x'.repeat(200)],
-    ['rsa', '-pbmac1_pbkdf2', PASSWORD],
     ['rsa', '-iter 100000 -name friendly -LMK', PASSWORD],
   ])('a %s PFX made with %s is read', async (name, options, password) => {
     openssl.run(`pkcs12 -export -in ${name}.crt -inkey ${name}.key -passout pass:${password} -out in.pfx ${options}`)
     expect(await readThumbprint(openssl.readFile('in.pfx'), password)).toBe(
       getExpectedThumbprint(openssl.readFile(`${name}.crt`))
     )
+  })
+
+  // A fixture, because `-pbmac1_pbkdf2` needs OpenSSL 3.4.
+  test('a PFX with a PBMAC1 MAC is read', async () => {
+    const content = readFileSync(path.join(__dirname, '../fixtures/pbmac1.pfx'))
+    expect(await readThumbprint(content, PASSWORD)).toBe('F6A8534C311573789CF295BBE3ACAB0B18AB04D6')
   })
 
   test.each([

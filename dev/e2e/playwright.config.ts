@@ -31,9 +31,12 @@ const screenshotProjects = Object.entries(SCREENSHOT_VIEWPORTS).flatMap(([name, 
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '100%',
+  // A click can miss a control that moves at that moment. The report still lists a test that needed its retry.
+  retries: 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  reporter: 'line',
+  reporter: 'dot',
   outputDir: '../../test-results',
   use: {
     actionTimeout: 20_000,

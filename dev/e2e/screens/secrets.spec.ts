@@ -12,6 +12,7 @@ test('secret detail and editor', async ({ app }) => {
   await app.getText(/3 versions/).waitFor()
   await app.capture('secret')
   await app.press('Reveal')
+  await app.getText('Visible').waitFor()
   await app.press('Copy')
   await app.capture('secret-revealed')
   await app.press('Clear now')

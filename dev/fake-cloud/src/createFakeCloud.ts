@@ -25,6 +25,7 @@ export interface FakeCloud {
 }
 
 function waitForAbort(signal: AbortSignal | null | undefined): Promise<never> {
+  if (signal?.aborted) return Promise.reject(createNetworkError())
   return new Promise((_resolve, reject) => signal?.addEventListener('abort', () => reject(createNetworkError())))
 }
 
