@@ -87,6 +87,7 @@ test.each([
   ['a newer version', '"version":1', '"version":2', 'newerVersion'],
   ['an extreme iteration count', '600000', '2000000000', 'unsupportedIterations'],
   ['a weak iteration count', '600000', '1000', 'unsupportedIterations'],
+  ['a file saved with CRLF', /\n/g, '\r\n', 'damaged'],
   ['another kind of file', 'KEYSTOW-BACKUP', '%PDF-1.7', 'notABackup'],
 ])('%s is refused', async (_description, pattern, replacement, problem) => {
   await expect(openFile(replaceText(readFixture('v1-encrypted.keystow'), pattern, replacement))).rejects.toMatchObject({

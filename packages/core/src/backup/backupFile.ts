@@ -117,8 +117,10 @@ export async function encodeBackupFile(
 /** Reads only the header, so it refuses a wrong file at once, whatever its size. */
 export function parseBackupFile(bytes: Bytes): BackupFile {
   if (bytes.length > MAX_BACKUP_FILE_BYTES) throw new BackupFileError('tooLarge')
-  if (new TextDecoder().decode(bytes.subarray(0, SIGNATURE.length)) !== SIGNATURE)
-    throw new BackupFileError('notABackup')
+  const signature = new TextDecoder().decode(bytes.subarray(0, SIGNATURE.length))
+  // A text editor may have changed the line ending.
+  if (signature !== SIGNATURE)
+    throw new BackupFileError(signature.startsWith(SIGNATURE.trim()) ? 'damaged' : 'notABackup')
 
   const bodyOffset = bytes.subarray(0, MAX_HEADER_BYTES).indexOf(LINE_FEED, SIGNATURE.length) + 1
   const headerLine = bytes.subarray(SIGNATURE.length, bodyOffset)
