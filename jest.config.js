@@ -66,6 +66,8 @@ function createAppProject(platform, testMatch) {
 module.exports = {
   // Jest's default leaves one core idle, which on two cores doubles the time.
   maxWorkers: '100%',
+  // A worker with a large heap needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
   testTimeout: 120_000,
   projects: [
     {
