@@ -107,12 +107,16 @@ test('a long history while it loads and after a stop', async ({ app }) => {
 })
 
 test('security settings, appearance, about and the lock', async ({ app, page }) => {
-  await app.signIn()
+  await app.signIn(`${VAULT_URL}/secrets/smtp-password`)
+  await app.press('Add to favourites')
+  await page.getByRole('button', { name: 'Remove from favourites' }).waitFor()
   for (const title of ['Security', 'Appearance', 'About']) {
     await app.open(`/settings/${title.toLowerCase()}`)
     await page.getByRole('heading', { name: title, exact: true }).waitFor()
     await app.capture(`settings-${title.toLowerCase()}`)
   }
+  await app.open()
+  await app.getText('kv-payments-prod').waitFor()
 
   const setVisibility = (value) =>
     page.evaluate((visibilityState) => {
@@ -126,6 +130,10 @@ test('security settings, appearance, about and the lock', async ({ app, page }) 
   await setVisibility('visible')
   await app.getText('Keystow is locked').waitFor()
   await app.capture('security-lock')
+  await app.controlFakes(({ device }) => device.userAuthentication.setResult('passed'))
+  await app.press('Unlock')
+  await app.getText('Copy a favourite').waitFor()
+  await app.capture('security-quick-copy')
 })
 
 test('a name of 127 characters', async ({ app }) => {

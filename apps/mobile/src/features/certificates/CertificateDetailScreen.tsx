@@ -10,6 +10,7 @@ import FileUpIcon from 'lucide-react-native/icons/file-up'
 import HourglassIcon from 'lucide-react-native/icons/hourglass'
 import type { ReactNode } from 'react'
 import { ActionNotice, ErrorNotice, LoadingState } from '../../components/errors/ErrorViews'
+import { DeleteItemButton } from '../../components/items/DeleteItemButton'
 import { ItemDetailScreen } from '../../components/items/ItemDetailScreen'
 import { ItemDetailsSection } from '../../components/items/ItemDetailsSection'
 import { useDeleteItem } from '../../components/items/useDeleteItem'
@@ -92,13 +93,7 @@ export function CertificateDetailScreen({ vault, item }: ItemScreenProps): React
     },
   ]
   const footer = [
-    <WriteButton
-      key="delete"
-      variant="danger"
-      label={t`Delete`}
-      isLoading={deletion.isPending}
-      onPress={deletion.run}
-    />,
+    <DeleteItemButton key="delete" deletion={deletion} />,
     isPending ? (
       <Button key="open" label={t`View request`} onPress={openOperation} />
     ) : (

@@ -9,6 +9,7 @@ import { ActionNotice, ErrorNotice } from '../../components/errors/ErrorViews'
 import { formatDateTime } from '../../components/format/dates'
 import { useCopyText } from '../../components/hooks/useCopyText'
 import { useOnReturn } from '../../components/hooks/useOnReturn'
+import { DeleteItemButton } from '../../components/items/DeleteItemButton'
 import { ExpiryNotice, ItemDetailScreen } from '../../components/items/ItemDetailScreen'
 import { ItemDetailsSection } from '../../components/items/ItemDetailsSection'
 import { useDeleteItem } from '../../components/items/useDeleteItem'
@@ -54,13 +55,7 @@ export function KeyDetailScreen({ vault, item }: ItemScreenProps): ReactNode {
       accessory={<ActionNotice action={deletion.error ? deletion : rotation} />}
       onRefresh={() => Promise.all([inventory.syncVault(vault.name), reloadRequests()])}
       footer={[
-        <WriteButton
-          key="delete"
-          variant="danger"
-          label={t`Delete`}
-          isLoading={deletion.isPending}
-          onPress={deletion.run}
-        />,
+        <DeleteItemButton key="delete" deletion={deletion} />,
         <WriteButton key="rotate" label={t`Rotate now`} isLoading={rotation.isPending} onPress={rotation.run} />,
       ]}
     >

@@ -4,6 +4,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ActionNotice } from '../../components/errors/ErrorViews'
 import { getContentTypeLabel } from '../../components/format/labels'
+import { DeleteItemButton } from '../../components/items/DeleteItemButton'
 import { ExpiryNotice, ItemDetailScreen } from '../../components/items/ItemDetailScreen'
 import { ItemDetailsSection } from '../../components/items/ItemDetailsSection'
 import { useDeleteItem } from '../../components/items/useDeleteItem'
@@ -24,13 +25,7 @@ export function SecretDetailScreen({ vault, item }: ItemScreenProps): ReactNode 
       item={item}
       accessory={deletion.error && <ActionNotice action={deletion} />}
       footer={[
-        <WriteButton
-          key="delete"
-          variant="danger"
-          label={t`Delete`}
-          isLoading={deletion.isPending}
-          onPress={deletion.run}
-        />,
+        <DeleteItemButton key="delete" deletion={deletion} />,
         <WriteButton key="edit" label={t`Edit`} onPress={() => router.navigate(getItemHref(item, '/edit'))} />,
       ]}
     >

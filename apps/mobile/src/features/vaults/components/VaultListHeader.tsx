@@ -70,7 +70,8 @@ export function VaultListHero({ accountButton }: { accountButton: ReactNode }): 
   const isSyncing = useInventory((state) => getSyncProgress(state) !== null) && !isOffline
   const age = syncedAt !== null && formatAge(syncedAt, now)
   const statusText = isSyncing ? t`updating…` : age && t`updated ${age}`
-  const subtitle = isSyncing && !coverageText ? t`Looking for your vaults…` : joinDetails(coverageText, statusText)
+  const emptyListText = isSyncing ? t`Looking for your vaults…` : age && t`Updated ${age}`
+  const subtitle = coverageText ? joinDetails(coverageText, statusText) : joinDetails(emptyListText)
 
   return (
     <YStack gap="3" px={PAGE_MARGIN} pt={insets.top + 12} pb="9">
