@@ -2,7 +2,7 @@ import type { VaultApi } from '../api/vaultApi'
 import type { RequestOptions } from '../http/azureClient'
 import { collectPages } from '../http/paging'
 import { toVaultError, type VaultError } from '../http/VaultError'
-import { createWriteOnce } from '../http/writeOnce'
+import { runConfirmedWrite } from '../http/writeOnce'
 import { ITEM_KINDS, type ItemKind, type VaultItem } from '../model/item'
 import type { VaultAddress } from '../model/vault'
 import type { BackupEntry } from './backupPayload'
@@ -60,7 +60,7 @@ export async function restoreItems(
     const write = (): Promise<VaultItem> => api.items.restore(vault, entry.kind, entry.blob)
     try {
       const earlierResult = earlierError?.details.isOutcomeUnknown ? await findResult() : null
-      if (!earlierResult) await createWriteOnce()(entry.name, { write, findResult })
+      if (!earlierResult) await runConfirmedWrite({ write, findResult })
       results.set(entry, { entry, status: 'restored' })
     } catch (error) {
       results.set(entry, { entry, status: 'failed', error: toVaultError(error) })

@@ -1,11 +1,11 @@
-import type { Tags } from '@keystow/core'
 import type { VaultInput } from '@keystow/core/vaults'
-import { Badge, InfoRow, RowGroup } from '@keystow/ui'
+import { InfoRow, RowGroup } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
 import { useInventory } from '../../stores/useInventory'
 import { getSkuLabel } from '../format/labels'
 import { formatRegion } from '../format/regions'
+import { TagBadges } from '../items/ItemDetailsSection'
 import { getPermissionModelLabel } from './vaultLabels'
 
 /** `children` are the first rows. */
@@ -34,8 +34,4 @@ export function VaultOptionRows({ vault }: { vault: VaultInput }): ReactNode {
       </InfoRow>
     </RowGroup>
   )
-}
-
-function TagBadges({ tags }: { tags: Tags }): ReactNode {
-  return Object.entries(tags).map(([name, value]) => <Badge key={name} label={value ? `${name}: ${value}` : name} />)
 }
