@@ -77,6 +77,17 @@ describe("OpenSSL's files", () => {
     )
   })
 
+  test('of two authorities with one name, the chain has the one that signed', async () => {
+    openssl.run('req -x509 -key P-384.key -subj /CN=authority -days 100 -out signer.crt')
+    openssl.run('req -x509 -key P-521.key -subj /CN=authority -days 200 -out rekeyed.crt')
+    openssl.run('req -x509 -key rsa.key -subj /CN=leaf -CA signer.crt -CAkey P-384.key -out leaf.crt')
+    const content = Buffer.concat(['rsa.key', 'leaf.crt', 'rekeyed.crt', 'signer.crt'].map(openssl.readFile))
+
+    const { value } = await readImportFile({ crypto }, content)
+
+    expect(getThumbprint(value.chain[1])).toBe(getExpectedThumbprint(openssl.readFile('signer.crt')))
+  })
+
   // A fixture, because `-pbmac1_pbkdf2` needs OpenSSL 3.4.
   test('a PFX with a PBMAC1 MAC is read', async () => {
     const content = readFileSync(path.join(__dirname, '../fixtures/pbmac1.pfx'))

@@ -1,7 +1,9 @@
 export const OIDS = {
   rsaEncryption: '1.2.840.113549.1.1.1',
   ecPublicKey: '1.2.840.10045.2.1',
+  subjectKeyIdentifier: '2.5.29.14',
   subjectAltName: '2.5.29.17',
+  authorityKeyIdentifier: '2.5.29.35',
   data: '1.2.840.113549.1.7.1',
   signedData: '1.2.840.113549.1.7.2',
   encryptedData: '1.2.840.113549.1.7.6',

@@ -30,6 +30,8 @@ export interface X509Certificate {
   notBefore: number
   notAfter: number
   alternativeNames: string[]
+  /** The DER value of each extension, by OID. */
+  extensions: Map<string, BinaryString>
   /** Null for a key type that Key Vault does not support. An authority in a chain may have one. */
   publicKey: PublicKey | null
 }
@@ -54,10 +56,13 @@ function readGeneralName(node: Asn1): string[] {
   return [email, dnsName, uri].some((tag) => hasContextTag(node, tag)) ? [readContent(node)] : []
 }
 
-function readAlternativeNames(extensionsField: Asn1 | undefined): string[] {
+function readExtensions(extensionsField: Asn1 | undefined): X509Certificate['extensions'] {
   const extensions = extensionsField ? readChildren(readExplicit(extensionsField)).map(readChildren) : []
-  const extension = extensions.find(([oid]) => readOid(oid) === OIDS.subjectAltName)
-  return extension ? readChildren(parseAsn1(readContent(extension.at(-1)))).flatMap(readGeneralName) : []
+  return new Map(extensions.map((fields) => [readOid(fields[0]), readContent(fields.at(-1))]))
+}
+
+function readAlternativeNames(extensionValue: BinaryString | undefined): string[] {
+  return extensionValue ? readChildren(parseAsn1(extensionValue)).flatMap(readGeneralName) : []
 }
 
 function readSupportedPublicKey(node: Asn1 | undefined): PublicKey | null {
@@ -74,6 +79,7 @@ export function parseCertificate(der: BinaryString): X509Certificate {
   // A version 1 certificate omits the version field.
   const [serialNumber, , issuer, validity, subject, publicKey] = fields.slice(hasContextTag(fields[0], 0) ? 1 : 0)
   const [notBefore, notAfter] = readChildren(validity)
+  const extensions = readExtensions(fields.find((field) => hasContextTag(field, 3)))
   return {
     der,
     subject: readName(subject),
@@ -81,7 +87,8 @@ export function parseCertificate(der: BinaryString): X509Certificate {
     serialNumber: toHex(readUnsignedInteger(serialNumber)) || '00',
     notBefore: readTime(notBefore),
     notAfter: readTime(notAfter),
-    alternativeNames: readAlternativeNames(fields.find((field) => hasContextTag(field, 3))),
+    alternativeNames: readAlternativeNames(extensions.get(OIDS.subjectAltName)),
+    extensions,
     publicKey: readSupportedPublicKey(publicKey),
   }
 }
