@@ -39,7 +39,8 @@ export async function issueFromAuthority(
 
 /** Plays an outside authority in tests: returns the PEM chain for a PEM signing request, valid for a year. */
 export async function signRequest(state: CloudState, signingRequest: string): Promise<string> {
-  const { subject, publicKey } = parseSigningRequest(parsePem(signingRequest)[0]?.der ?? '')
+  const [block] = await parsePem(state, signingRequest)
+  const { subject, publicKey } = parseSigningRequest(block?.der ?? '')
   const properties = completePolicy({ x509_props: { subject, key_usage: [] } }).x509_props
   const chain = await issueFromAuthority(state, {
     properties,

@@ -39,9 +39,9 @@ async function readUpload({ state, body }: VaultRouteContext<ImportBody>): Promi
   const { value: contents } = await catchFileProblem(() => readFileContents(state, body.value, body.pwd ?? ''))
   const [leaf, ...issuers] = contents?.certificates ?? []
   const privateKey = contents?.format === expectedFormat ? contents.privateKey : null
-  const hasAcceptedBlocks = (): boolean =>
-    parsePem(body.value).every(({ label }) => label === 'PRIVATE KEY' || label === 'CERTIFICATE')
-  if (!leaf || !privateKey || !isSamePublicKey(privateKey, leaf.publicKey) || !hasAcceptedBlocks()) {
+  const blocks = contents ? await parsePem(state, body.value) : []
+  const hasAcceptedBlocks = blocks.every(({ label }) => label === 'PRIVATE KEY' || label === 'CERTIFICATE')
+  if (!leaf || !privateKey || !isSamePublicKey(privateKey, leaf.publicKey) || !hasAcceptedBlocks) {
     throw new FakeHttpError(400, 'BadParameter', 'The specified X.509 certificate content is in an unexpected format.')
   }
   return { leaf, issuers, privateKey }

@@ -31,6 +31,7 @@ describe('layouts', () => {
       `Bag Attributes\n    localKeyID: 01\n${KEY_BLOCK}subject=CN=a\n${CERTIFICATE_BLOCK}`,
     ],
     ['repeated blocks', PEM_TEXT + PEM_TEXT],
+    ['its key after 100 certificates', CERTIFICATE_BLOCK.repeat(100) + KEY_BLOCK],
   ])('a PEM file with %s is read', async (_description, content) => {
     expect(await readThumbprint(content)).toBe(RSA_THUMBPRINT)
   })
@@ -127,7 +128,14 @@ describe('progress', () => {
     const fractions = []
     const task = { crypto, onProgress: (fraction) => fractions.push(fraction) }
     await readImportFile(task, readFixture('rsa-aes256.pfx'), FIXTURE_PASSWORD)
-    expect(fractions.map((fraction) => Math.round(fraction * 100))).toEqual([16, 33, 50, 100])
+    expect(fractions.map((fraction) => Math.round(fraction * 100))).toEqual([16, 33, 42, 100])
+  })
+
+  test('a PEM file with many certificates can be stopped before its end', async () => {
+    const controller = new AbortController()
+    const task = { crypto, signal: controller.signal, onProgress: () => controller.abort() }
+    const reading = readImportFile(task, Buffer.from(PEM_TEXT + CERTIFICATE_BLOCK.repeat(100)))
+    await expect(reading).rejects.toMatchObject({ kind: 'cancelled' })
   })
 
   test('an aborted read rejects as cancelled', async () => {

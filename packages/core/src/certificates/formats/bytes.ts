@@ -4,8 +4,16 @@ import { forge } from './forge'
 /** One character per byte, which is how node-forge represents binary data. */
 export type BinaryString = string
 
-export function toBinaryString(bytes: Uint8Array | ArrayBuffer): BinaryString {
-  return forge.util.createBuffer(new Uint8Array(bytes).buffer).getBytes()
+/** node-forge passes each byte as an argument of one call, and the engine limits their number. */
+const BYTES_PER_CHUNK = 8192
+
+export function toBinaryString(source: Uint8Array | ArrayBuffer): BinaryString {
+  const bytes = new Uint8Array(source)
+  const chunks: BinaryString[] = []
+  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_CHUNK) {
+    chunks.push(forge.util.binary.raw.encode(bytes.subarray(offset, offset + BYTES_PER_CHUNK)))
+  }
+  return chunks.join('')
 }
 
 export function toBytes(binary: BinaryString): Uint8Array<ArrayBuffer> {

@@ -1,8 +1,7 @@
 import { md5 } from '@noble/hashes/legacy.js'
 import type { CHash } from '@noble/hashes/utils.js'
-import { sleep } from '../../http/sleep'
 import { type BinaryString, toBinaryString, toBytes } from './bytes'
-import { type CryptoTask, createSubtask } from './cryptoTask'
+import { type CryptoTask, createSubtask, endSlice } from './cryptoTask'
 import { CertificateFileError } from './fileProblem'
 import { type Asn1, readContent, readNumber } from './readAsn1'
 
@@ -42,10 +41,7 @@ export async function hashRepeatedly(
   let digest: Uint8Array = toBytes(input)
   for (let iteration = 1; iteration <= iterationCount; iteration += 1) {
     digest = hash(digest)
-    if (iteration % ITERATIONS_PER_SLICE === 0) {
-      task.onProgress?.(iteration / iterationCount)
-      await sleep(0, task.signal)
-    }
+    if (iteration % ITERATIONS_PER_SLICE === 0) await endSlice(task, iteration / iterationCount)
   }
   return toBinaryString(digest)
 }

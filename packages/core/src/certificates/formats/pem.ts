@@ -1,4 +1,5 @@
 import { type BinaryString, decodeBase64, encodeBase64, fromHex } from './bytes'
+import { type CryptoTask, mapInSlices } from './cryptoTask'
 import { CertificateFileError } from './fileProblem'
 
 const BEGIN_MARKER = '-----BEGIN '
@@ -39,8 +40,8 @@ function parseBlock(section: string): PemBlock {
 }
 
 /** Ignores text between blocks. Unlike node-forge's parser, it accepts any indentation and line length. */
-export function parsePem(text: string): PemBlock[] {
-  return text.split(BEGIN_MARKER).slice(1).map(parseBlock)
+export function parsePem(task: CryptoTask, text: string): Promise<PemBlock[]> {
+  return mapInSlices(task, text.split(BEGIN_MARKER).slice(1), parseBlock)
 }
 
 export function encodePem(label: string, der: BinaryString): string {

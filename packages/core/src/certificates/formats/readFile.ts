@@ -1,5 +1,5 @@
 import type { BinaryString } from './bytes'
-import type { CryptoTask } from './cryptoTask'
+import { type CryptoTask, createSubtask, mapInSlices } from './cryptoTask'
 import type { FileContents } from './fileContents'
 import { CertificateFileError } from './fileProblem'
 import { OIDS } from './oids'
@@ -15,19 +15,24 @@ import { parseCertificate, type X509Certificate } from './x509'
 const SEQUENCE_TAG = '\x30'
 const CERTIFICATE_LABEL_PATTERN = /CERTIFICATE$|^(PKCS7|PKCS #7 SIGNED DATA|CMS)$/
 
-/** Reads one certificate or a PKCS #7 bundle, which Microsoft's authority also labels `CERTIFICATE`. */
-function readCertificates(der: BinaryString): X509Certificate[] {
+/** `der` is one certificate or a PKCS #7 bundle, which Microsoft's authority also labels `CERTIFICATE`. */
+function extractCertificates(der: BinaryString): BinaryString[] {
   const node = parseAsn1(der)
   const fields = readChildren(node)
   if (hasType(fields[0], 'OID')) {
     const { oid, value } = readTypedValue(node)
     if (oid !== OIDS.signedData) throw new CertificateFileError('unrecognized_format')
     const certificateSet = readChildren(readExplicit(value)).find((field) => hasContextTag(field, 0))
-    return certificateSet ? readChildren(certificateSet).map(encodeDer).map(parseCertificate) : []
+    return certificateSet ? readChildren(certificateSet).map(encodeDer) : []
   }
   if (!hasType(fields[2], 'BITSTRING')) return []
   // OpenSSL's trusted certificates and padded downloads have bytes after the certificate.
-  return [parseCertificate(der.slice(0, encodeDer(node).length))]
+  return [der.slice(0, encodeDer(node).length)]
+}
+
+async function readCertificates(task: CryptoTask, containers: readonly BinaryString[]): Promise<X509Certificate[]> {
+  const certificateLists = await mapInSlices(createSubtask(task, 0, 2), containers, extractCertificates)
+  return mapInSlices(createSubtask(task, 1, 2), certificateLists.flat(), parseCertificate)
 }
 
 async function readPemKey(
@@ -58,12 +63,14 @@ export async function readFileContents(
   password?: string
 ): Promise<FileContents> {
   const text = toPemText(content)
-  const blocks = parsePem(text)
+  const blocks = await parsePem(createSubtask(task, 0, 3), text)
   if (blocks.length > 0) {
-    const certificates = blocks
-      .filter(({ label }) => CERTIFICATE_LABEL_PATTERN.test(label))
-      .flatMap(({ der }) => readCertificates(der))
-    return { format: 'pem', certificates, privateKey: await readPemKey(task, blocks, password ?? '') }
+    const containers = blocks.filter(({ label }) => CERTIFICATE_LABEL_PATTERN.test(label)).map(({ der }) => der)
+    return {
+      format: 'pem',
+      certificates: await readCertificates(createSubtask(task, 1, 3), containers),
+      privateKey: await readPemKey(createSubtask(task, 2, 3), blocks, password ?? ''),
+    }
   }
 
   const der = content.startsWith(SEQUENCE_TAG) ? content : parseBase64(text)
@@ -71,5 +78,5 @@ export async function readFileContents(
   const node = parseAsn1(der)
   return isPfx(node)
     ? readPfx(task, node, password)
-    : { format: 'der', certificates: readCertificates(der), privateKey: null }
+    : { format: 'der', certificates: await readCertificates(task, [der]), privateKey: null }
 }

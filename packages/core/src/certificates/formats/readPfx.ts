@@ -1,5 +1,5 @@
 import type { BinaryString } from './bytes'
-import { type CryptoTask, createSubtask } from './cryptoTask'
+import { type CryptoTask, createSubtask, mapInSlices } from './cryptoTask'
 import type { FileContents } from './fileContents'
 import { CertificateFileError } from './fileProblem'
 import { readDerivationParameters } from './keyDerivation'
@@ -9,7 +9,7 @@ import { decryptWithPassword } from './passwordEncryption'
 import { computePfxMac } from './pfxMac'
 import { type PrivateKey, readPrivateKey } from './privateKey'
 import { type Asn1, hasType, parseAsn1, readChildren, readContent, readExplicit, readTypedValue } from './readAsn1'
-import { parseCertificate } from './x509'
+import { parseCertificate, type X509Certificate } from './x509'
 
 /** Tools write one to three. Each can ask for a key derivation of its own. */
 const MAX_SAFE_COUNT = 8
@@ -54,6 +54,13 @@ async function readBags(task: CryptoTask, content: BinaryString, password: Encod
   return safes.flatMap(readChildren).map(readTypedValue)
 }
 
+function readCertificateBags(task: CryptoTask, bags: SafeBag[]): Promise<X509Certificate[]> {
+  const certificateBags = bags.filter(({ oid }) => oid === OIDS.certBag)
+  return mapInSlices(task, certificateBags, (bag) =>
+    parseCertificate(readContent(readTypedValue(readExplicit(bag.value)).value))
+  )
+}
+
 async function readKeyBag(task: CryptoTask, bags: SafeBag[], password: EncodedPassword): Promise<PrivateKey | null> {
   const [keyBag, otherKeyBag] = bags.filter(({ oid }) => oid === OIDS.keyBag || oid === OIDS.shroudedKeyBag)
   if (otherKeyBag) throw new CertificateFileError('multiple_private_keys')
@@ -75,10 +82,9 @@ export function readPfx(task: CryptoTask, node: Asn1, passwordText: string | und
 
   return tryPassword(passwordText ?? '', async (password) => {
     if (macData) await verifyMac(createSubtask(task, 0, 3), macData, content, password)
-    const bags = await readBags(createSubtask(task, 1, 3), content, password)
-    const certificates = bags
-      .filter((bag) => bag.oid === OIDS.certBag)
-      .map((bag) => parseCertificate(readContent(readTypedValue(readExplicit(bag.value)).value)))
+    const bagTask = createSubtask(task, 1, 3)
+    const bags = await readBags(createSubtask(bagTask, 0, 2), content, password)
+    const certificates = await readCertificateBags(createSubtask(bagTask, 1, 2), bags)
     return { format: 'pfx', certificates, privateKey: await readKeyBag(createSubtask(task, 2, 3), bags, password) }
   })
 }
