@@ -16,8 +16,9 @@ export const MAX_CERTIFICATE_FILE_BYTES = 1024 * 1024
 export const MIN_EXPORT_PASSWORD_LENGTH = 12
 
 /**
- * A PFX file's MAC lets a guess be tested as cheaply as its own iteration count allows, and that derivation runs in
- * JavaScript, so the count is Java's default. A PEM key has only PBKDF2, which runs in native code.
+ * A password guess can be tested against a PFX file's MAC, so more iterations for the key alone add nothing. The MAC's
+ * derivation runs in JavaScript, so the count is Java's default. OpenSSL 3.0 cannot load the key with a PBKDF2 MAC
+ * (PBMAC1) or without a MAC. A PEM key has only PBKDF2, which runs in native code.
  */
 const EXPORT_ITERATIONS = { pfx: 10_000, pem: 600_000 }
 /** The password of an upload is random, so iterations add nothing. */

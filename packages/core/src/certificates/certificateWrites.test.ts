@@ -7,7 +7,6 @@ import { collectPages, createWriteOnce } from '..'
 import {
   applyPolicySettings,
   changeContacts,
-  createImportPayload,
   createPrivateExport,
   decodeCertificate,
   formatSigningRequest,
@@ -49,14 +48,15 @@ async function createReply({ api, vault, cloud }) {
 
 async function createImport(name, isNewVersion = false) {
   const { value } = await readImportFile({ crypto }, readFixture('pkcs1-rsa.pem'))
-  return { name, tags: {}, chain: value.chain, payload: await createImportPayload(crypto, value, 'pfx'), isNewVersion }
+  return { name, tags: {}, certificate: value, format: 'pem', isNewVersion }
 }
 
 describe('faults', () => {
   const GUARDED_WRITES = {
     create: async ({ api, vault }) => prepareCertificateCreation(api, vault, REQUEST),
     renew: async ({ api, vault }) => prepareRenewal(api, vault, { name: 'checkout-example-com', tags: {} }, undefined),
-    import: async ({ api, vault }) => prepareImport(api, vault, await createImport('checkout-example-com', true)),
+    import: async ({ api, vault }) =>
+      prepareImport(api, crypto, vault, await createImport('checkout-example-com', true)),
     merge: async (context) => prepareMerge(context.api, context.vault, 'new', await createReply(context)),
     async cancel({ api, vault }) {
       await api.certificates.create(vault, REQUEST)
@@ -120,7 +120,7 @@ describe('names', () => {
 
   test('an import refuses an existing name unless it is meant as a new version', async () => {
     const { api, vault } = setUpVault()
-    const { write } = prepareImport(api, vault, await createImport('api-example-com'))
+    const { write } = prepareImport(api, crypto, vault, await createImport('api-example-com'))
     await expect(write()).rejects.toMatchObject({ kind: 'alreadyExists' })
   })
 
@@ -174,6 +174,15 @@ describe('requests', () => {
     await prepareMerge(context.api, context.vault, 'new', await createReply(context)).write()
     expect(['secret', 'key'].map((kind) => findItem(context.fakeVault, kind, 'new').managed)).toEqual([true, true])
   })
+})
+
+test.each([
+  ['a new certificate in the chosen format', 'new', false, 'application/x-pem-file'],
+  ['a new version in the format that apps already read', 'checkout-example-com', true, 'application/x-pkcs12'],
+])('an import stores %s', async (_description, name, isNewVersion, expectedContentType) => {
+  const { api, vault } = setUpVault()
+  const { policy } = await prepareImport(api, crypto, vault, await createImport(name, isNewVersion)).write()
+  expect(policy.secret_props.contentType).toBe(expectedContentType)
 })
 
 test('the secret of a non-exportable certificate gives no private export', async () => {

@@ -4,13 +4,15 @@ import { catchNotFound, VaultError } from '../http/VaultError'
 import type { GuardedWrite } from '../http/writeOnce'
 import { isSameName } from '../model/item'
 import type { Tags, VaultAddress } from '../model/vault'
-import type { CertificateOperation, CertificatePolicy } from './certificateSchemas'
-import type { Certificate, CertificateRequest, ImportPayload } from './certificatesApi'
+import type { WebCrypto } from '../platform'
+import { type CertificateWithKey, createImportPayload } from './certificateFiles'
+import type { CertificateOperation, CertificatePolicy, KeyFileFormat } from './certificateSchemas'
+import type { Certificate, CertificateRequest } from './certificatesApi'
 import type { Contact } from './contactsApi'
 import { encodeBase64 } from './formats/bytes'
 import type { CertificateChain } from './formats/chain'
 import type { Issuer, IssuerInput } from './issuersApi'
-import { getPolicyChanges, type PolicySettings } from './policySettings'
+import { getPolicyChanges, type PolicySettings, readPolicySettings } from './policySettings'
 
 export function prepareCertificateCreation(
   api: VaultApi,
@@ -84,23 +86,31 @@ export function prepareMerge(
 interface CertificateImport {
   name: string
   tags: Tags
-  chain: CertificateChain
-  payload: ImportPayload
+  certificate: CertificateWithKey
+  /** For a new certificate. A new version has the format of the policy, which is the one that apps expect. */
+  format: KeyFileFormat
   /** True when the user has agreed to add a version to the certificate with this name. */
   isNewVersion: boolean
 }
 
 export function prepareImport(
   api: VaultApi,
+  crypto: WebCrypto,
   vault: VaultAddress,
-  { name, tags, chain, payload, isNewVersion }: CertificateImport
+  { name, tags, certificate, format, isNewVersion }: CertificateImport
 ): GuardedWrite<Certificate> {
   return {
     async write() {
       if (!isNewVersion) await assertNameIsUnused(api, vault, { kind: 'certificate', name })
+      const policy = isNewVersion ? await api.certificates.getPolicy(vault, name) : null
+      const payload = await createImportPayload(
+        crypto,
+        certificate,
+        policy ? readPolicySettings(policy).format : format
+      )
       return api.certificates.import(vault, { name, tags, ...payload })
     },
-    findResult: () => findStoredLeaf(api, vault, name, chain),
+    findResult: () => findStoredLeaf(api, vault, name, certificate.chain),
   }
 }
 

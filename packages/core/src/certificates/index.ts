@@ -5,7 +5,6 @@ export {
   CONTENT_TYPES,
   type KeyFileFormat,
 } from './certificateSchemas'
-export type {} from './certificatesApi'
 export * from './certificateWrites'
 export type { Contact } from './contactsApi'
 export type { CertificateChain } from './formats/chain'

@@ -1,5 +1,5 @@
 import { isHostName } from './alternativeNames'
-import { getDisplayName, normalizeSubject, parseDistinguishedName, suggestItemName } from './subject'
+import { getDisplayName, normalizeSubject, parseDistinguishedName, suggestItemName, toReadableName } from './subject'
 
 test.each([
   [' api.example.com ', 'CN=api.example.com'],
@@ -20,6 +20,10 @@ test.each([
 
 test.each(['', 'Self', 'CN=', 'CN=a,', 'XX=a', 'CN=a, b', 'CN="a'])('%j is not a distinguished name', (text) => {
   expect(parseDistinguishedName(text)).toBeNull()
+})
+
+test("a readable name keeps a value's own backslash and comma", () => {
+  expect(toReadableName('CN=CORP\\\\app,O=Example\\, Inc')).toBe('CN=CORP\\app, O=Example, Inc')
 })
 
 test('a wildcard subject suggests a valid item name', () => {

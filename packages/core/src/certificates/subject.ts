@@ -60,6 +60,11 @@ export function formatDistinguishedName(attributes: readonly NameAttribute[]): s
   return attributes.map(formatAttribute).join(',')
 }
 
+/** Removes the escapes of `formatDistinguishedName` and puts a space between the attributes. */
+export function toReadableName(distinguishedName: string): string {
+  return distinguishedName.replace(/\\(.)|,/g, (_match, escapedCharacter?: string) => escapedCharacter ?? ', ')
+}
+
 function findAttributeValue(distinguishedName: string, type: 'CN' | 'O'): string | undefined {
   const oid = findAttributeOid(type)
   return parseDistinguishedName(distinguishedName)?.find((attribute) => attribute.oid === oid)?.value

@@ -3,7 +3,7 @@ import { isPendingCertificate } from '@keystow/core'
 import { getDisplayName } from '@keystow/core/certificates'
 import { Button, type MenuAction, MessageBox, Section } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
-import { router } from 'expo-router'
+import { router, useNavigation } from 'expo-router'
 import BanIcon from 'lucide-react-native/icons/ban'
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
 import FileUpIcon from 'lucide-react-native/icons/file-up'
@@ -66,16 +66,16 @@ function OperationNotice({ item, details }: DetailsProps): ReactNode {
 
 export function CertificateDetailScreen({ vault, item }: ItemScreenProps): ReactNode {
   const isOffline = useIsOffline()
+  const navigation = useNavigation()
   const request = useCertificate({ vault, item })
   const openOperation = (): void => router.navigate(getItemHref(item, '/request'))
-  const renewal = useRenewal({ vault, item }, openOperation)
+  const renewal = useRenewal({ vault, item }, () => (navigation.isFocused() ? openOperation() : request.reload()))
   const toggle = useToggleCertificate({ vault, item })
   const deletion = useDeleteItem({ vault, item }, useAuthenticate())
   const details = request.data
   const { notBefore, expires, enabled } = item
   const isIssued = !isPendingCertificate(item)
   const isPending = details?.operation?.status === 'inProgress'
-  const failedAction = [renewal, toggle, deletion].find(({ error }) => error)
 
   const menuActions: MenuAction[] = [
     {
@@ -112,7 +112,13 @@ export function CertificateDetailScreen({ vault, item }: ItemScreenProps): React
       vault={vault}
       item={item}
       menuActions={menuActions}
-      accessory={failedAction && <ActionNotice action={failedAction} />}
+      accessory={
+        <>
+          <ActionNotice action={renewal} />
+          <ActionNotice action={toggle} />
+          <ActionNotice action={deletion} />
+        </>
+      }
       footer={footer}
       onRefresh={request.reload}
     >

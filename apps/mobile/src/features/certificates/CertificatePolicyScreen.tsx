@@ -55,7 +55,7 @@ function PolicyForm({ vault, item: { name }, settings }: ItemScreenProps & { set
 
   return (
     <FormScreen title={t`Policy`} subtitle={name} submitLabel={t`Save`} save={save} onSubmit={form.submitForm}>
-      <MessageBox tone="neutral" title={t`Changes apply from the next version`} />
+      <MessageBox tone="neutral" title={t`Applies from the next version`} />
       <IssuerField vault={vault} form={form} />
       <SubjectFields form={form} />
       <KeyFields vault={vault} form={form} />

@@ -1,4 +1,5 @@
-import type { CertificateOperation } from '@keystow/core/certificates'
+import { isSameName } from '@keystow/core'
+import { type CertificateOperation, SELF_ISSUER } from '@keystow/core/certificates'
 import { Button, type MenuAction, MenuButton, MessageBox, StageList, StateView, useAnnouncement } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import { router } from 'expo-router'
@@ -23,6 +24,7 @@ import { useOperationActions } from './useOperationActions'
 import { useRenewal } from './useRenewal'
 
 function IssuanceProgress({ operation }: { operation: CertificateOperation }): ReactNode {
+  const isQuick = operation.isCancellationRequested || isSameName(operation.issuerName, SELF_ISSUER)
   const detail = operation.isCancellationRequested ? undefined : getIssuerLabel(operation.issuerName)
   const stages = [
     { title: t`Key and request created`, status: 'done' },
@@ -34,7 +36,11 @@ function IssuanceProgress({ operation }: { operation: CertificateOperation }): R
       <MessageBox
         tone="neutral"
         title={t`You can leave this screen`}
-        message={t`Azure carries on. An outside issuer can take hours if it checks your domain first.`}
+        message={
+          isQuick
+            ? t`Azure carries on.`
+            : t`Azure carries on. An outside issuer can take hours if it checks your domain first.`
+        }
       />
     </>
   )
@@ -96,7 +102,6 @@ export function CertificateRequestScreen({ vault, item }: ItemScreenProps): Reac
   const renewal = useRenewal({ vault, item }, request.reload)
   const details = request.data
   const operation = details?.operation
-  const failedAction = [cancellation, deletion, renewal].find(({ error }) => error)
   const openSubpath = (subpath: string) => (): void => router.navigate(getItemHref(item, subpath))
   const deleteAction: MenuAction = {
     label: t`Delete request`,
@@ -138,7 +143,13 @@ export function CertificateRequestScreen({ vault, item }: ItemScreenProps): Reac
       title={t`Certificate request`}
       subtitle={item.name}
       actions={operation && <MenuButton title={t`Certificate request`} actions={[deleteAction]} />}
-      accessory={failedAction && <ActionNotice action={failedAction} />}
+      accessory={
+        <>
+          <ActionNotice action={cancellation} />
+          <ActionNotice action={deletion} />
+          <ActionNotice action={renewal} />
+        </>
+      }
       footer={details && renderFooter(details)}
       onRefresh={request.reload}
     >

@@ -82,12 +82,12 @@ export function ExportPrivateKeyScreen({ vault, item: { name } }: ItemScreenProp
   ] as const
   const progressNotice =
     task.progress === null ? undefined : (
-      <TaskProgress label={t`Encrypting…`} value={task.progress} onCancel={task.cancel} />
+      <TaskProgress label={t`Preparing the file…`} value={task.progress} onCancel={task.cancel} />
     )
 
   return (
     <FormScreen
-      title={t`Export private`}
+      title={t`Export private key`}
       subtitle={name}
       submitLabel={t`Export`}
       save={exportKey}

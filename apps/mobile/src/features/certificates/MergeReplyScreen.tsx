@@ -35,14 +35,15 @@ function MergeForm({ vault, item, signingRequest }: ItemScreenProps & { signingR
   const leaveScreen = useDiscardGuard(chain !== undefined || pastedText !== '')
   const { name } = item
 
-  const save = useAction(async (signedChain: CertificateChain) => {
+  const save = useAction(async (signedChain: CertificateChain): Promise<void> => {
+    pick.clearError()
     const { metadata } = await writeOnce(signedChain[0].der, prepareMerge(scope.api, vault, name, signedChain))
     recordCurrentVersion(scope, metadata)
     showToast({ message: t`Merged the signed certificate` })
     leaveScreen(() => router.dismissTo(getItemHref(item)))
   })
 
-  const pick = useAction(async () => {
+  const pick = useAction(async (): Promise<void> => {
     const picked = await pickCertificateFile(files)
     if (!picked) return
     save.clearError()
@@ -54,31 +55,37 @@ function MergeForm({ vault, item, signingRequest }: ItemScreenProps & { signingR
     setReply({ result: await readSignedReply(crypto, new TextEncoder().encode(pastedText), signingRequest) })
   })
 
+  function changePastedText(text: string): void {
+    setPastedText(text)
+    setReply(null)
+  }
+
   return (
     <Screen
       title={t`Merge reply`}
       subtitle={name}
-      accessory={
-        problem ? (
-          <MessageBox isAlert tone="danger" {...describeFileProblem(problem)} />
-        ) : (
-          <ActionNotice action={pick.error ? pick : save} />
-        )
-      }
+      accessory={<ActionNotice action={pick.error ? pick : save} />}
       footer={
         chain ? (
           <WriteButton label={t`Merge`} isLoading={save.isPending} onPress={() => save.run(chain)} />
         ) : (
-          <Button label={t`Continue`} isDisabled={pastedText.trim() === ''} onPress={check.run} />
+          <Button
+            label={t`Continue`}
+            isDisabled={pastedText.trim() === ''}
+            isLoading={check.isPending}
+            onPress={check.run}
+          />
         )
       }
     >
       <FileRow
         fileName={reply?.fileName}
         hint={t`PEM, DER or PKCS #7`}
+        isRefused={problem !== undefined}
         isDisabled={save.isPending}
         onPress={pick.run}
       />
+      {problem && <MessageBox isAlert tone="danger" {...describeFileProblem(problem)} />}
       {chain ? (
         <ChainSummary chain={chain} />
       ) : (
@@ -86,7 +93,7 @@ function MergeForm({ vault, item, signingRequest }: ItemScreenProps & { signingR
           label={t`Or paste it`}
           placeholder="-----BEGIN CERTIFICATE-----"
           value={pastedText}
-          onChangeText={setPastedText}
+          onChangeText={changePastedText}
         />
       )}
     </Screen>

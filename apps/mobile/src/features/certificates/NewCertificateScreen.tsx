@@ -6,7 +6,7 @@ import { router } from 'expo-router'
 import FileUpIcon from 'lucide-react-native/icons/file-up'
 import { type ReactNode, useState } from 'react'
 import { ActionNotice } from '../../components/errors/ErrorViews'
-import { bindTextField, type FormErrors, getFieldError, validateItemName } from '../../components/forms/formHelpers'
+import { bindTextField, type FormErrors, getFieldError } from '../../components/forms/formHelpers'
 import { TagsField, validateTags } from '../../components/forms/TagsField'
 import { useForm } from '../../components/forms/useForm'
 import { useNameConflict } from '../../components/forms/useNameConflict'
@@ -30,6 +30,7 @@ import {
 import { RenewalFields } from './policy/RenewalFields'
 import { SubjectFields } from './policy/SubjectFields'
 import { useCreateCertificate } from './useCreateCertificate'
+import { useNameValidator } from './useNameValidator'
 
 const STEPS = ['issuer', 'subject', 'key', 'renewal', 'review'] as const
 const INITIAL_VALUES = toPolicyValues({
@@ -62,6 +63,7 @@ export function NewCertificateScreen({ vault }: { vault: KnownVault }): ReactNod
   const step = STEPS[stepIndex] ?? 'review'
   const vaultName = vault.name
   const { items } = useItemList(vaultName, 'certificate')
+  const validateName = useNameValidator(vault)
   const form = useForm({
     initialValues: INITIAL_VALUES,
     validate: (values) => validateStep(values),
@@ -75,7 +77,7 @@ export function NewCertificateScreen({ vault }: { vault: KnownVault }): ReactNod
 
   function validateStep(values: PolicyValues): FormErrors<PolicyValues> {
     const existingName = items.find((item) => isSameName(item.name, values.name))?.name
-    const nameError = existingName ? t`${existingName} already exists in this vault.` : validateItemName(values.name)
+    const nameError = existingName ? t`${existingName} already exists in this vault.` : validateName(values.name)
     if (step === 'subject') return { name: nameError, ...validateSubject(values) }
     if (step === 'renewal') return validateRenewal(values)
     return step === 'review' ? { tags: validateTags(values.tags) } : {}

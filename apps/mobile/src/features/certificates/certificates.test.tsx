@@ -37,7 +37,7 @@ describe('detail', () => {
 
   test('a non-exportable key disables Export private and says why', async () => {
     await renderApp({ url: `${VAULT_URL}/certificates/settlement-example-com` })
-    await findText("This key isn't exportable. It never leaves the vault.")
+    await findText("Its policy doesn't allow exporting the key.")
     expect(screen.getByRole('button', { name: /Export private/ })).toBeDisabled()
   })
 
@@ -52,6 +52,35 @@ describe('detail', () => {
 
     expect(await findText('Certificate issued')).toBeOnTheScreen()
     expect(getVersions(cloud, 'checkout-example-com')).toHaveLength(2)
+  })
+
+  test('a renewal that ends after the user has left opens no screen', async () => {
+    const { cloud } = await renderApp({ url: CHECKOUT_URL })
+    await findText('Export public')
+    cloud.faults.add({ type: 'slow', delayMs: 10_000, matches: isWriteRequest })
+    await press('Renew now')
+    await press('Renew')
+
+    await pressRow('Issuers')
+    await advanceTime(11_000)
+
+    expect(screen.queryByText('Certificate request')).toBeNull()
+  })
+
+  test("a failed renewal doesn't hide the failure of a later action", async () => {
+    const { cloud } = await renderApp({ url: CHECKOUT_URL })
+    await findText('Export public')
+    cloud.faults.add({ type: 'serverError', matches: isWriteRequest, count: 1 })
+    cloud.faults.add({ type: 'forbidden', matches: isWriteRequest })
+    await press('Renew now')
+    await press('Renew')
+    await screen.findByRole('button', { name: 'Try again' }, CRYPTO_WAIT)
+
+    await press('More actions')
+    await pressRow('Disable')
+    await press('Disable')
+
+    expect(await findText('Your role lacks permission for this action')).toBeOnTheScreen()
   })
 
   test('a cancelled request shows its status without a refresh', async () => {
@@ -108,6 +137,23 @@ describe('import', () => {
 
     expect(await findText('Imported rsa-example-com')).toBeOnTheScreen()
     expect(getVersions(cloud, 'rsa-example-com')).toHaveLength(1)
+  })
+
+  test('another file replaces the name that was suggested for the first', async () => {
+    const { device } = await renderApp({ url: `${VAULT_URL}/import-certificate` })
+    await chooseFile(device, 'chain.pem')
+    await screen.findByDisplayValue('www-example-com')
+
+    await chooseFile(device, 'crlf.pem')
+
+    expect(await screen.findByDisplayValue('rsa-example-com')).toBeOnTheScreen()
+  })
+
+  test("a secret's name is refused for a certificate", async () => {
+    const { device } = await renderApp({ url: `${VAULT_URL}/import-certificate?name=checkout-config` })
+    await chooseFile(device, 'chain.pem')
+    await press('Import')
+    expect(await findText('A secret in this vault has this name.')).toBeOnTheScreen()
   })
 
   test('a file over 1 MB gets its own message and keeps the typed name', async () => {
@@ -174,6 +220,13 @@ test("changing an issuer's password asks for authentication", async () => {
 
   await findText('Saved digicert-prod')
   expect(device.userAuthentication.prompts).toEqual(['Change the password of digicert-prod'])
+})
+
+test('an issuer cannot take the name that stands for self-signed', async () => {
+  await renderApp({ url: `${VAULT_URL}/issuers/edit` })
+  await typeText('Name', 'self')
+  await press('Save')
+  expect(await findText('Azure reserves this name. Choose another.')).toBeOnTheScreen()
 })
 
 test('an added contact shows in the list', async () => {

@@ -1,4 +1,4 @@
-import { type CertificateOperation, MANUAL_ISSUER, prepareRenewal } from '@keystow/core/certificates'
+import { MANUAL_ISSUER, prepareRenewal } from '@keystow/core/certificates'
 import { useConfirm } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { type Action, useAction } from '../../components/hooks/useAction'
@@ -9,10 +9,7 @@ import { formatMonths, getIssuerLabel } from './labels'
 import type { CertificateDetails } from './useCertificate'
 
 /** Confirms, and requests a new version with the current policy. */
-export function useRenewal(
-  { vault, item }: ItemScreenProps,
-  onRequested: (operation: CertificateOperation) => unknown
-): Action<[CertificateDetails]> {
+export function useRenewal({ vault, item }: ItemScreenProps, onRequested: () => unknown): Action<[CertificateDetails]> {
   const { t } = useLingui()
   const { api } = useScope()
   const confirm = useConfirm()
@@ -32,6 +29,7 @@ export function useRenewal(
     })
     if (!isConfirmed) return
     const previousRequestId = operation?.requestId
-    await onRequested(await writeOnce({ previousRequestId }, prepareRenewal(api, vault, item, previousRequestId)))
+    await writeOnce({ previousRequestId }, prepareRenewal(api, vault, item, previousRequestId))
+    await onRequested()
   })
 }

@@ -1,4 +1,4 @@
-import { getDisplayName, getThumbprint, type X509Certificate } from '@keystow/core/certificates'
+import { getDisplayName, getThumbprint, toReadableName, type X509Certificate } from '@keystow/core/certificates'
 import { IconButton, InfoRow, RowGroup } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import CopyIcon from 'lucide-react-native/icons/copy'
@@ -14,10 +14,6 @@ export function formatNames(names: readonly string[]): string {
   const hiddenCount = names.length - MAX_LISTED_NAMES
   const lines = hiddenCount > 0 ? [...names.slice(0, MAX_LISTED_NAMES), t`and ${hiddenCount} more`] : names
   return lines.join('\n')
-}
-
-function formatSubject(distinguishedName: string): string {
-  return distinguishedName.replace(/([^\\]),/g, '$1, ').replaceAll('\\', '')
 }
 
 /** Groups of four are easier to compare, and let the line wrap. */
@@ -51,7 +47,7 @@ export function CertificateRows({ x509 }: { x509: X509Certificate }): ReactNode 
 
   return (
     <RowGroup>
-      <InfoRow label={t`Subject`}>{formatSubject(subject) || t`None`}</InfoRow>
+      <InfoRow label={t`Subject`}>{toReadableName(subject) || t`None`}</InfoRow>
       {alternativeNames.length > 0 && (
         <InfoRow
           label={t`Alternative names`}
@@ -60,7 +56,7 @@ export function CertificateRows({ x509 }: { x509: X509Certificate }): ReactNode 
           {formatNames(alternativeNames)}
         </InfoRow>
       )}
-      <InfoRow label={t`Issuer`}>{issuer === subject ? t`Self-signed` : formatSubject(issuer)}</InfoRow>
+      <InfoRow label={t`Issuer`}>{issuer === subject ? t`Self-signed` : toReadableName(issuer)}</InfoRow>
       <InfoRow label={t`Key`}>{formatPublicKey(publicKey)}</InfoRow>
       <InfoRow label={t`Thumbprint (SHA-1)`} isMonospace action={renderCopyButton(t`Copy thumbprint`, thumbprint)}>
         {groupDigits(thumbprint)}

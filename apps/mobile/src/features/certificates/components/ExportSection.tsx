@@ -17,7 +17,8 @@ interface ExportSectionProps {
 }
 
 function findExportObstacle({ item, isExportable }: ExportSectionProps, isOffline: boolean): string | undefined {
-  if (!isExportable) return t`This key isn't exportable. It never leaves the vault.`
+  // The policy may have changed since this version was issued, so it does not prove that the key is unexportable.
+  if (!isExportable) return t`Its policy doesn't allow exporting the key.`
   if (!item.enabled) return t`Enable the certificate to export its key.`
   return isOffline ? t`Exporting the key needs a connection.` : undefined
 }

@@ -42,7 +42,7 @@ export function ManageSection({
     {
       icon: ContactIcon,
       title: t`Contacts`,
-      subtitle: t`Who gets this vault's e-mail notices`,
+      subtitle: t`Who gets e-mail notices`,
       href: getVaultHref(item.vaultName, '/contacts'),
     },
   ]

@@ -1,10 +1,12 @@
-import type { KnownVault } from '@keystow/core'
+import { isSameName, type KnownVault } from '@keystow/core'
 import {
   ISSUER_PROVIDERS,
   type Issuer,
   type IssuerInput,
   isEmailAddress,
+  MANUAL_ISSUER,
   prepareIssuerCreation,
+  SELF_ISSUER,
 } from '@keystow/core/certificates'
 import { PasswordField, RowGroup, SwitchRow, TextField, useConfirm, useToast } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
@@ -32,8 +34,9 @@ const NEW_ISSUER: Issuer = {
 function validateIssuer(values: IssuerInput, savedIssuer: Issuer | undefined): FormErrors<IssuerInput> {
   const { name, provider, accountId, password, organizationId, administrators } = values
   const isSameAccount = savedIssuer?.accountId === accountId && savedIssuer.provider === provider
+  const isReservedName = !savedIssuer && [SELF_ISSUER, MANUAL_ISSUER].some((other) => isSameName(other, name))
   return {
-    name: validateItemName(name),
+    name: isReservedName ? t`Azure reserves this name. Choose another.` : validateItemName(name),
     accountId: accountId.trim() || isSameAccount ? undefined : t`Enter your account ID at ${provider}.`,
     password: password || isSameAccount ? undefined : t`Enter the password for this account.`,
     organizationId:

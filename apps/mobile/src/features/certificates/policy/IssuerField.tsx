@@ -23,7 +23,7 @@ export function IssuerField({ vault, form }: PolicyFieldsProps & { vault: KnownV
   })
 
   const options = [
-    toOption(SELF_ISSUER, t`Ready in seconds, for tests and internal use`),
+    toOption(SELF_ISSUER, t`For tests and internal use`),
     toOption(MANUAL_ISSUER, t`You take a signing request to it`),
     ...(issuers.data ?? []).map(({ name, provider }) => toOption(name, t`Azure orders it from ${provider}`)),
   ]

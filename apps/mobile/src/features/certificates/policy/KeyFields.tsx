@@ -51,15 +51,13 @@ export function KeyFields({ vault, form }: PolicyFieldsProps & { vault: KnownVau
           }
           isDisabled={isHardwareProtected}
           {...bindChoice('isExportable')}
+          value={values.isExportable && !isHardwareProtected}
         />
         <SwitchRow
           label={t`Keep the key in hardware`}
           description={lacksHardware ? t`Needs a Premium vault.` : t`In a hardware security module.`}
           isDisabled={lacksHardware && !isHardwareProtected}
-          value={isHardwareProtected}
-          onChange={(isOn) =>
-            form.setValues({ ...values, isHardwareProtected: isOn, isExportable: !isOn && initialValues.isExportable })
-          }
+          {...bindChoice('isHardwareProtected')}
         />
         <SwitchRow label={t`Reuse the key on renewal`} {...bindChoice('reusesKey')} />
       </RowGroup>

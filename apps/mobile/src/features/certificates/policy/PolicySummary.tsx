@@ -7,14 +7,16 @@ import { formatMonths, formatRenewal } from '../labels'
 
 export function PolicySummary({ name, settings }: { name: string; settings: PolicySettings }): ReactNode {
   const { t } = useLingui()
-  const { subject, alternativeNames, validityMonths, isExportable, format } = settings
+  const { subject, alternativeNames, validityMonths, isExportable, isHardwareProtected, format } = settings
   return (
     <RowGroup>
       <InfoRow label={t`Name`}>{name}</InfoRow>
       <InfoRow label={t`Subject`}>{subject}</InfoRow>
       {alternativeNames.length > 0 && <InfoRow label={t`Alternative names`}>{formatNames(alternativeNames)}</InfoRow>}
       <InfoRow label={t`Validity`}>{formatMonths(validityMonths)}</InfoRow>
-      <InfoRow label={t`Private key`}>{isExportable ? t`Exportable` : t`Stays in the vault`}</InfoRow>
+      <InfoRow label={t`Private key`}>
+        {isExportable && !isHardwareProtected ? t`Exportable` : t`Stays in the vault`}
+      </InfoRow>
       <InfoRow label={t`Stored as`}>{format.toUpperCase()}</InfoRow>
       <InfoRow label={t`Renewal`}>{formatRenewal(settings)}</InfoRow>
     </RowGroup>
