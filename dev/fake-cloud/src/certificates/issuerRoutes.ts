@@ -56,7 +56,7 @@ function storeIssuer(context: VaultRouteContext, issuer: FakeIssuer): object {
 
 export const issuerRoutes: VaultRoute[] = [
   defineVaultRoute('GET', '/certificates/issuers', getPermission('list'), (context) =>
-    createDataPage(context.request.url, [...getIssuers(context.vault).values()], (issuer) => ({
+    createDataPage(context.request.url, getIssuers(context.vault), (issuer) => ({
       id: getIssuerId(context, issuer),
       provider: issuer.provider,
     }))

@@ -3,41 +3,37 @@ import { FakeHttpError, type FakeResponse } from './responses'
 const MAX_DATA_PAGE_SIZE = 25
 const MANAGEMENT_PAGE_SIZE = 100
 
-function createPage<Entry>(
-  url: URL,
-  origin: string,
-  pageSize: number,
-  entries: readonly Entry[],
-  toBody: (entry: Entry) => unknown
-): FakeResponse {
-  const offset = Number(url.searchParams.get('$skiptoken') ?? 0)
-  const nextParameters = new URLSearchParams(url.searchParams)
-  nextParameters.set('$skiptoken', String(offset + pageSize))
-  return {
-    body: {
-      value: entries
-        .slice(offset, offset + pageSize)
-        .map(toBody)
-        .filter((body) => body !== null),
-      nextLink: offset + pageSize < entries.length ? `${origin}${url.pathname}?${nextParameters}` : null,
-    },
-  }
+function buildNextLink(origin: string, url: URL, skipToken: string): string {
+  const parameters = new URLSearchParams(url.searchParams)
+  parameters.set('$skiptoken', skipToken)
+  return `${origin}${url.pathname}?${parameters}`
 }
 
 /**
- * As in Azure, an entry for which `toBody` returns null still takes a slot, so a page can be short or empty,
- * and `nextLink` names the port.
+ * As in Azure, entries come in the order of their keys and the skip token is the next key. An entry for which `toBody`
+ * returns null still takes a slot, so a page can be short or empty, and `nextLink` names the port.
  */
 export function createDataPage<Entry>(
   url: URL,
-  entries: readonly Entry[],
+  entriesByKey: ReadonlyMap<string, Entry>,
   toBody: (entry: Entry) => unknown
 ): FakeResponse {
   const pageSize = Number(url.searchParams.get('maxresults') ?? MAX_DATA_PAGE_SIZE)
   if (!(pageSize >= 1 && pageSize <= MAX_DATA_PAGE_SIZE)) {
     throw new FakeHttpError(400, 'BadParameter', `maxresults must be from 1 to ${MAX_DATA_PAGE_SIZE}.`)
   }
-  return createPage(url, `https://${url.hostname}:443`, pageSize, entries, toBody)
+  const firstKey = url.searchParams.get('$skiptoken') ?? ''
+  const keys = [...entriesByKey.keys()].filter((key) => key >= firstKey).sort()
+  const nextKey = keys[pageSize]
+  return {
+    body: {
+      value: keys
+        .slice(0, pageSize)
+        .map((key) => toBody(entriesByKey.get(key) as Entry))
+        .filter((body) => body !== null),
+      nextLink: nextKey ? buildNextLink(`https://${url.hostname}:443`, url, nextKey) : null,
+    },
+  }
 }
 
 export function createManagementPage<Entry>(
@@ -45,5 +41,12 @@ export function createManagementPage<Entry>(
   entries: readonly Entry[],
   toBody: (entry: Entry) => unknown
 ): FakeResponse {
-  return createPage(url, url.origin, MANAGEMENT_PAGE_SIZE, entries, toBody)
+  const offset = Number(url.searchParams.get('$skiptoken') ?? 0)
+  const nextOffset = offset + MANAGEMENT_PAGE_SIZE
+  return {
+    body: {
+      value: entries.slice(offset, nextOffset).map(toBody),
+      nextLink: nextOffset < entries.length ? buildNextLink(url.origin, url, String(nextOffset)) : null,
+    },
+  }
 }

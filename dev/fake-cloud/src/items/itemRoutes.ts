@@ -53,7 +53,7 @@ export function createItemRoutes<Kind extends ItemKind>(serializer: ItemSerializ
 
   function listItems(context: VaultRouteContext, status: 'live' | 'deleted'): FakeResponse {
     const { url } = context.request
-    const items: FakeItem<Kind>[] = [...context.vault.items[kind].values()]
+    const items: Map<string, FakeItem<Kind>> = context.vault.items[kind]
     return createDataPage(url, items, (item) => {
       if (!hasSettledStatus(item, status) || isListed?.(item, url) === false) return null
       const version = getCurrentVersion(item)
@@ -84,7 +84,7 @@ export function createItemRoutes<Kind extends ItemKind>(serializer: ItemSerializ
     defineVaultRoute('GET', `${livePath}/:name/versions`, { kind, action: 'list' }, (context) => {
       const item = findItem(context.vault, kind, context.getParameter('name'))
       if (!item || !hasSettledStatus(item, 'live')) return { body: { value: [], nextLink: null } }
-      const versionsById = [...item.versions].sort((first, second) => (first.id < second.id ? -1 : 1))
+      const versionsById = new Map(item.versions.map((version) => [version.id, version]))
       return createDataPage(context.request.url, versionsById, (version) => ({
         ...toListFields(getItemId(context, item, version), version),
         ...toCommonFields(context, item, version),
