@@ -43,13 +43,15 @@ function parseIdentifier(body: ItemBody): { name: string; version: string } {
 
 export function toVaultItem(vault: VaultAddress, kind: ItemKind, body: ItemBody): VaultItem {
   const { attributes } = body
+  // Azure gives a certificate that is not issued yet provisional dates, which must raise no warning.
+  const isPending = kind === 'certificate' && !body.x5t
   return {
     kind,
     vaultName: vault.name,
     name: parseIdentifier(body).name,
     enabled: attributes.enabled ?? true,
     notBefore: attributes.nbf,
-    expires: attributes.exp,
+    expires: isPending ? null : attributes.exp,
     createdAt: attributes.created ?? 0,
     updatedAt: attributes.updated ?? 0,
     tags: body.tags ?? {},

@@ -40,6 +40,17 @@ describe('content', () => {
     expect(getVaultItems(getVaultLists(getState(), ORDERS))).toMatchObject([{ kind: 'certificate', name: 'tls' }])
   })
 
+  test('a certificate that is not issued yet has no expiry', async () => {
+    const { inventory, getState, network } = createEstate([0])
+    const entry = { id: 'https://host/certificates/tls', attributes: { enabled: false, exp: 1_700_000_000 } }
+    network.rewriteResponse = ({ pathname }) =>
+      pathname === '/certificates' ? Response.json({ value: [entry] }) : null
+
+    await settle(inventory.syncAll())
+
+    expect(getVaultItems(getVaultLists(getState(), ORDERS))).toMatchObject([{ name: 'tls', expires: null }])
+  })
+
   test('rows appear before the last page arrives', async () => {
     const { inventory, getSecrets } = createEstate([1000])
     void inventory.syncAll()
@@ -134,7 +145,7 @@ describe("the user's writes", () => {
     const { inventory, getSecrets, sync, item } = await startSync()
     inventory.removeItem({ ...item, name: item.name.toUpperCase() })
     await settle(sync)
-    expect(getSecrets(ORDERS).items.map(({ name }) => name)).toEqual(['billing-api-key-1'])
+    expect(getSecrets(ORDERS).items.map(({ name }) => name)).toEqual(['orders-db-password-0'])
   })
 
   test('a late page does not bring back a deleted vault', async () => {
@@ -156,7 +167,7 @@ describe("the user's writes", () => {
     const { cloud, inventory, getSecrets } = await createSyncedEstate([200])
     void inventory.syncAll()
     await jest.advanceTimersByTimeAsync(4 * LATENCY_MS)
-    addVersion(cloud.state, getVault(cloud.state, ORDERS), 'secret', 'orders-db-password-0', {
+    addVersion(cloud.state, getVault(cloud.state, ORDERS), 'secret', getSecrets(ORDERS).items[0].name, {
       content: { value: '', contentType: 'restored' },
     })
 
@@ -176,6 +187,15 @@ describe('scheduling', () => {
     const { inventory, requests } = await createSyncedEstate([...Array(40).fill(30), 100])
     await settle(inventory.syncAll())
     expect(requests.find(isVaultRequest).url.hostname).toBe('kv-catalog-040.vault.azure.net')
+  })
+
+  test('without a cache, a long list overtakes the short ones after its first page', async () => {
+    const { inventory, requests } = createEstate([...Array(49).fill(100), 1000], { subscriptionCount: 1 })
+    void inventory.syncAll()
+    // The tokens, the discovery, and five rounds of pages. The long list's first page is in the second of them.
+    await jest.advanceTimersByTimeAsync(6.5 * LATENCY_MS)
+
+    expect(requests.filter(matchVault('kv-catalog-049')).filter(matchLaterPage).length).toBeGreaterThanOrEqual(3)
   })
 
   test('the open vault goes ahead of longer lists', async () => {

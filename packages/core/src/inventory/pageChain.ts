@@ -8,6 +8,8 @@ import type { ItemList } from './inventoryState'
 import { FOREGROUND_PRIORITY, type RequestChain } from './requestScheduler'
 
 const MAX_PAGE_RETRIES = 2
+/** The estimate for a list that may be long. It ranks the list above those that seem about to end. */
+const SUSPECTED_PAGE_COUNT = 2
 
 interface PageChainOptions {
   expectedPageCount: number
@@ -18,7 +20,7 @@ interface PageChainOptions {
 
 /** Without a cached list, the kind is the only evidence: long lists are nearly always secrets. */
 export function estimatePageCount(kind: ItemKind, { items }: ItemList): number {
-  return Math.max(Math.ceil(items.length / ITEM_PAGE_SIZE), kind === 'secret' ? 1 : 0)
+  return Math.max(Math.ceil(items.length / ITEM_PAGE_SIZE), kind === 'secret' ? SUSPECTED_PAGE_COUNT : 0)
 }
 
 /** Returns the requests of one list. Its priority is the number of pages left, so the longest chains start first. */
@@ -31,6 +33,15 @@ export function createPageChain({
   let link: string | null = null
   let remainingPageCount = expectedPageCount
   let retryCount = 0
+  let pageCount = 0
+  const initials = new Set<string>()
+
+  /** Azure lists by name, so a list that has filled a page for each initial letter so far is probably long. */
+  function updateEstimate(items: VaultItem[]): void {
+    pageCount += 1
+    for (const { name } of items) initials.add(name.charAt(0).toLowerCase())
+    remainingPageCount = Math.max(remainingPageCount - 1, pageCount >= initials.size ? SUSPECTED_PAGE_COUNT : 1)
+  }
 
   return {
     getPriority: () => (isForeground() ? FOREGROUND_PRIORITY : remainingPageCount),
@@ -39,7 +50,7 @@ export function createPageChain({
         const page = await fetchPage(link, signal)
         onPage(page.items)
         link = page.nextLink
-        remainingPageCount = Math.max(remainingPageCount - 1, 1)
+        updateEstimate(page.items)
         retryCount = 0
       } catch (error) {
         // A failed first page is reported at once. A later one is repeated, or a long list might never complete.
