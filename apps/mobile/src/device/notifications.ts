@@ -12,6 +12,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  setNotificationHandler,
 } from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
 import type { NotificationPermission, Notifications, ScheduledNotification } from '../services/Notifications'
@@ -67,6 +68,15 @@ function subscribeToPresses(listener: (accountId: string) => void): () => void {
 }
 
 export function createDeviceNotifications(): Notifications {
+  // Without a handler, a notification that is due while the app is open is dropped.
+  setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  })
   return {
     getPermission,
     requestPermission,
