@@ -17,6 +17,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string
+  /** Read by screen readers in place of `label`, for a button that several rows repeat. Start it with `label`. */
+  description?: string
   onPress(): unknown
   variant?: keyof typeof VARIANTS
   icon?: IconComponent
@@ -28,6 +30,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  description,
   onPress,
   variant = 'primary',
   icon,
@@ -37,7 +40,12 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { background, border, color } = VARIANTS[variant]
   return (
-    <Touchable aria-label={label} aria-busy={isLoading} disabled={isDisabled} onPress={() => isLoading || onPress()}>
+    <Touchable
+      aria-label={description ?? label}
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      onPress={() => isLoading || onPress()}
+    >
       <XStack
         minH={isCompact ? MIN_TOUCH_SIZE : CONTROL_HEIGHT}
         px="4"
@@ -58,7 +66,7 @@ export function Button({
   )
 }
 
-interface TextButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isDisabled'> {
+interface TextButtonProps extends Pick<ButtonProps, 'label' | 'description' | 'onPress' | 'icon' | 'isDisabled'> {
   color?: ColorName
   /** For a button beside text of the same colour. */
   isUnderlined?: boolean
@@ -66,6 +74,7 @@ interface TextButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'icon'
 
 export function TextButton({
   label,
+  description,
   onPress,
   icon,
   isDisabled,
@@ -73,7 +82,13 @@ export function TextButton({
   color = 'accent',
 }: TextButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} feedback="fade" disabled={isDisabled} onPress={onPress} style={{ flexShrink: 1 }}>
+    <Touchable
+      aria-label={description ?? label}
+      feedback="fade"
+      disabled={isDisabled}
+      onPress={onPress}
+      style={{ flexShrink: 1 }}
+    >
       <XStack minH={MIN_TOUCH_SIZE} minW={MIN_TOUCH_SIZE} gap="1.5">
         {icon && <Icon icon={icon} size={18} color={color} />}
         <Text variant="strong" color={color} style={isUnderlined && { textDecorationLine: 'underline' }}>

@@ -50,7 +50,7 @@ export function Text({ variant = 'body', color, align, fill, style, ...props }: 
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.5 : 2}
       style={[
         textStyles[variant],
-        { color: colors[colorName], textAlign: align },
+        { color: colors[colorName], textAlign: align, minWidth: 0 },
         fill ? { flex: 1 } : { flexShrink: 1, maxWidth: '100%' },
         style,
       ]}

@@ -45,19 +45,22 @@ export interface PageProps {
   footer?: ReactNode
   /** False when the content scrolls itself, as a list does. The content then sets its own margins. */
   isScrollable?: boolean
+  /** Lifts the limit on the content's width, for content that has columns of its own. */
+  isFullWidth?: boolean
   onRefresh?(): Promise<unknown>
   children: ReactNode
 }
 
-export function Page({ header, footer, isScrollable = true, onRefresh, children }: PageProps): ReactNode {
+export function Page({ header, footer, isScrollable = true, isFullWidth, onRefresh, children }: PageProps): ReactNode {
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
   const refreshControl = useRefreshControl(onRefresh)
+  const columnStyle = isFullWidth ? undefined : contentColumnStyle
   const paddingBottom = PAGE_MARGIN + (footer ? 0 : insets.bottom)
 
   return (
     <YStack flex={1} backgroundColor="background" pt={insets.top} pl={insets.left} pr={insets.right}>
-      <YStack style={contentColumnStyle}>{header}</YStack>
+      <YStack style={columnStyle}>{header}</YStack>
       {isScrollable ? (
         <KeyboardAwareScrollView
           // Lets a hardware keyboard scroll content that has no control.
@@ -65,15 +68,12 @@ export function Page({ header, footer, isScrollable = true, onRefresh, children 
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl && <RefreshControl {...refreshControl} />}
-          contentContainerStyle={[
-            contentColumnStyle,
-            { flexGrow: 1, gap: 16, paddingHorizontal: PAGE_MARGIN, paddingBottom },
-          ]}
+          contentContainerStyle={[columnStyle, { flexGrow: 1, gap: 16, paddingHorizontal: PAGE_MARGIN, paddingBottom }]}
         >
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <YStack flex={1} style={contentColumnStyle}>
+        <YStack flex={1} style={columnStyle}>
           {children}
         </YStack>
       )}

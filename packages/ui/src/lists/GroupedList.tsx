@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
-import type { ReactNode } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Text } from '../base/Text'
@@ -24,6 +24,8 @@ export interface GroupedListProps<Row> {
   /** Shown below the header when there are no rows. */
   emptyState?: ReactNode
   footer?: ReactNode
+  /** The list scrolls to its top when this changes, as a new query's results must. */
+  scrollResetKey?: string
   onRefresh?(): Promise<unknown>
 }
 
@@ -56,12 +58,18 @@ export function GroupedList<Row>({
   header,
   emptyState,
   footer,
+  scrollResetKey,
   onRefresh,
 }: GroupedListProps<Row>): ReactNode {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const refreshControl = useRefreshControl(onRefresh)
   const cells = groups.flatMap(toCells)
+  const listRef = useRef<FlashListRef<Cell<Row>>>(null)
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop()
+  }, [scrollResetKey])
 
   function renderCell(cell: Cell<Row>): ReactNode {
     if (cell.type === 'title') {
@@ -86,6 +94,7 @@ export function GroupedList<Row>({
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       keyExtractor={(cell) => (cell.type === 'row' ? `${cell.group.key}/${getRowKey(cell.row)}` : cell.group.key)}
       getItemType={(cell) => cell.type}

@@ -76,6 +76,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           feedback="fade"
           keepsOpacity
           disabled={isDisabled}
+          accessibilityState={{ selected: isSelected }}
           onPress={onPress}
           style={{ flex: 1 }}
           {...accessibilityProps}

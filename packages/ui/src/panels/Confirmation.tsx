@@ -26,10 +26,18 @@ type Confirm = (options: ConfirmationOptions) => Promise<boolean>
 
 interface ConfirmationRequest extends ConfirmationOptions {
   id: number
+  /** An answered request stays mounted while its sheet slides away. */
+  isOpen: boolean
   resolve(isConfirmed: boolean): void
 }
 
 const ConfirmContext = createContext<Confirm | null>(null)
+const IsConfirmingContext = createContext(false)
+
+/** True while a confirmation waits for the user's answer. */
+export function useIsConfirming(): boolean {
+  return use(IsConfirmingContext)
+}
 
 /** Returns a function that asks in a sheet and resolves to the answer. Dismissing the sheet answers false. */
 export function useConfirm(): Confirm {
@@ -38,20 +46,19 @@ export function useConfirm(): Confirm {
   return confirm
 }
 
-function ConfirmationSheet({ request }: { request: ConfirmationRequest }): ReactNode {
+interface ConfirmationSheetProps {
+  request: ConfirmationRequest
+  onAnswer(isConfirmed: boolean): void
+}
+
+function ConfirmationSheet({ request, onAnswer }: ConfirmationSheetProps): ReactNode {
   const { t } = useLingui()
-  const { title, message, content, confirmLabel, cancelLabel, isDestructive, requiredText, resolve } = request
-  const [isOpen, setIsOpen] = useState(true)
+  const { title, message, content, confirmLabel, cancelLabel, isDestructive, requiredText, isOpen } = request
   const [typedText, setTypedText] = useState('')
   const isTextMissing = requiredText !== undefined && typedText.trim().toLowerCase() !== requiredText.toLowerCase()
 
-  function closeSheet(isConfirmed: boolean): void {
-    setIsOpen(false)
-    resolve(isConfirmed)
-  }
-
   return (
-    <Sheet title={title} isOpen={isOpen} onClose={() => closeSheet(false)}>
+    <Sheet title={title} isOpen={isOpen} onClose={() => onAnswer(false)}>
       <Text color="secondary">{message}</Text>
       {content}
       {requiredText !== undefined && (
@@ -60,13 +67,13 @@ function ConfirmationSheet({ request }: { request: ConfirmationRequest }): React
       )}
       <ButtonRow>
         {cancelLabel !== null && (
-          <Button variant="secondary" label={cancelLabel ?? t`Cancel`} onPress={() => closeSheet(false)} />
+          <Button variant="secondary" label={cancelLabel ?? t`Cancel`} onPress={() => onAnswer(false)} />
         )}
         <Button
           variant={isDestructive ? 'destructive' : 'primary'}
           label={confirmLabel}
           isDisabled={isTextMissing}
-          onPress={() => closeSheet(true)}
+          onPress={() => onAnswer(true)}
         />
       </ButtonRow>
     </Sheet>
@@ -81,16 +88,22 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
       new Promise<boolean>((resolve) =>
         setRequest((previousRequest) => {
           previousRequest?.resolve(false)
-          return { ...options, resolve, id: (previousRequest?.id ?? 0) + 1 }
+          return { ...options, resolve, isOpen: true, id: (previousRequest?.id ?? 0) + 1 }
         })
       )
   )
 
+  function answerRequest(isConfirmed: boolean): void {
+    if (!request) return
+    setRequest((current) => (current?.id === request.id ? { ...current, isOpen: false } : current))
+    request.resolve(isConfirmed)
+  }
+
   return (
     <ConfirmContext value={confirm}>
       <BottomSheetModalProvider>
-        {children}
-        {request && <ConfirmationSheet key={request.id} request={request} />}
+        <IsConfirmingContext value={request?.isOpen ?? false}>{children}</IsConfirmingContext>
+        {request && <ConfirmationSheet key={request.id} request={request} onAnswer={answerRequest} />}
       </BottomSheetModalProvider>
     </ConfirmContext>
   )

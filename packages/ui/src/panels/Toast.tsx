@@ -13,6 +13,7 @@ import { XStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { useAnnouncement } from '../base/useAnnouncement'
 import type { LabeledAction } from '../content/MessageBox'
+import { useIsLargeText } from '../layout/windowSize'
 import { PAGE_MARGIN } from '../theme/tamaguiConfig'
 
 const SHORT_DURATION_MS = 3500
@@ -27,7 +28,7 @@ export interface ToastOptions {
 
 type ShowToast = (options: ToastOptions) => void
 
-const ToastContext = createContext<ShowToast | null>(null)
+export const ToastContext = createContext<ShowToast | null>(null)
 
 export function useToast(): ShowToast {
   const showToast = use(ToastContext)
@@ -50,6 +51,7 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
   const { t } = useLingui()
   const insets = useSafeAreaInsets()
   const maxWidth = Math.min(useWindowDimensions().width - 2 * PAGE_MARGIN, MAX_TOAST_WIDTH)
+  const isLargeText = useIsLargeText()
   useAnnouncement(message)
 
   function handleAction(): void {
@@ -70,7 +72,7 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
         backgroundColor="panelControl"
       >
         <Icon icon={isError ? CircleAlertIcon : CircleCheckIcon} color="panelText" />
-        <Text color="panelText" numberOfLines={3} style={{ marginVertical: 12 }}>
+        <Text color="panelText" numberOfLines={isLargeText ? 8 : 4} style={{ marginVertical: 12 }}>
           {message}
         </Text>
         {action && (
