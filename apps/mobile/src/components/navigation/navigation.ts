@@ -46,6 +46,9 @@ export function replaceOpenScreens(href: string): void {
 
 export const IsListPaneContext = createContext(false)
 
+/** True for the screens in a tablet's detail pane while a list pane is beside it. */
+export const HasListPaneContext = createContext(false)
+
 /** Returns a function that opens a screen. From a tablet's list pane, the screen replaces what the detail pane shows. */
 export function useOpenScreen(): (href: string) => void {
   // Unlike `push`, `navigate` does not open the same screen twice on a double tap.

@@ -3,13 +3,22 @@ import { useSegments } from 'expo-router'
 import { type ComponentType, type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
-import { IsListPaneContext } from '../navigation/navigation'
-import { TabRail } from './TabBar'
+import { HasListPaneContext, IsListPaneContext } from '../navigation/navigation'
+import { RAIL_WIDTH, TabRail } from './TabBar'
 import { TABS, type TabName } from './tabs'
 
 const MIN_LIST_PANE_WIDTH = 300
 const PHONE_WIDTH = 360
 const MAX_LIST_PANE_WIDTH = 380
+const MIN_DETAIL_PANE_WIDTH = 376
+/** The last segments of the routes that have two panes of their own, and so take the list pane's width too. */
+const FULL_WIDTH_ROUTES = ['compare']
+
+/** The list pane widens first, because its rows wrap while it is narrower than a phone. */
+function getListPaneWidth(windowWidth: number): number {
+  const availableWidth = windowWidth - RAIL_WIDTH - MIN_DETAIL_PANE_WIDTH
+  return Math.min(Math.max(availableWidth, MIN_LIST_PANE_WIDTH), MAX_LIST_PANE_WIDTH)
+}
 
 /** The tab that was shown last. It stays active while a detail screen covers it. */
 function useActiveTab(): TabName {
@@ -31,14 +40,15 @@ export function SplitView({ listPanes, children }: SplitViewProps): ReactNode {
   const isWide = useIsWide()
   const insets = useSafeAreaInsets()
   const activeTab = useActiveTab()
-  const listPaneWidth = Math.min(Math.max(useWindowDimensions().width / 3, MIN_LIST_PANE_WIDTH), MAX_LIST_PANE_WIDTH)
+  const listPaneWidth = getListPaneWidth(useWindowDimensions().width)
+  const isFullWidthRoute = FULL_WIDTH_ROUTES.includes(useSegments().at(-1) ?? '')
   const ListPane = listPanes[activeTab]
 
   return (
     <XStack flex={1} items="stretch">
       {isWide && <TabRail activeTab={activeTab} />}
       {isWide && ListPane && (
-        <YStack w={listPaneWidth} borderRightWidth={1} borderColor="line">
+        <YStack w={listPaneWidth} display={isFullWidthRoute ? 'none' : 'flex'} borderRightWidth={1} borderColor="line">
           <SafeAreaInsetsContext value={{ ...insets, left: 0, right: 0 }}>
             <IsListPaneContext value>
               <IsNarrowPaneContext value={listPaneWidth < PHONE_WIDTH}>
@@ -49,7 +59,9 @@ export function SplitView({ listPanes, children }: SplitViewProps): ReactNode {
         </YStack>
       )}
       <YStack flex={1}>
-        <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>
+          <HasListPaneContext value={isWide && ListPane !== undefined}>{children}</HasListPaneContext>
+        </SafeAreaInsetsContext>
       </YStack>
     </XStack>
   )

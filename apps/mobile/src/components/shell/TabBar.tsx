@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { replaceOpenScreens } from '../navigation/navigation'
 import { TABS, type Tab, type TabName } from './tabs'
 
-const RAIL_WIDTH = 84
+export const RAIL_WIDTH = 84
 
 function TabButton({ tab, isActive }: { tab: Tab; isActive: boolean }): ReactNode {
   const { t } = useLingui()
