@@ -1,5 +1,8 @@
 import { toVaultError, type VaultError } from '@keystow/core'
-import { useRef, useState } from 'react'
+import { ToastContext } from '@keystow/ui'
+import { t } from '@lingui/core/macro'
+import { use, useEffect, useRef, useState } from 'react'
+import { describeError } from '../errors/describeError'
 
 export interface ActionStatus {
   isPending: boolean
@@ -14,11 +17,34 @@ export interface Action<Arguments extends unknown[]> extends ActionStatus {
   clearError(): void
 }
 
+/** Returns a function that shows an error in a toast when the caller has unmounted and so cannot show it itself. */
+function useReportAfterUnmount(): (error: VaultError) => void {
+  // Null on the lock screen, which lies above the toasts.
+  const showToast = use(ToastContext)
+  const isMountedRef = useRef(false)
+  useEffect(() => {
+    isMountedRef.current = true
+    return () => {
+      isMountedRef.current = false
+    }
+  }, [])
+
+  return (error) => {
+    if (isMountedRef.current) return
+    const { title } = describeError(error)
+    const message = error.details.isOutcomeUnknown
+      ? t`Your last change may or may not have gone through. ${title}.`
+      : t`Your last action didn't finish. ${title}.`
+    showToast?.({ message, isError: true })
+  }
+}
+
 /** Tracks an asynchronous operation that the user starts. A cancellation is not an error. */
 export function useAction<Arguments extends unknown[] = []>(
   perform: (...args: Arguments) => Promise<unknown>
 ): Action<Arguments> {
   const [state, setState] = useState<Pick<ActionStatus, 'isPending' | 'error'>>({ isPending: false, error: null })
+  const reportAfterUnmount = useReportAfterUnmount()
   const isRunningRef = useRef(false)
   const lastArgumentsRef = useRef<Arguments | null>(null)
 
@@ -27,9 +53,11 @@ export function useAction<Arguments extends unknown[] = []>(
     isRunningRef.current = true
     lastArgumentsRef.current = args
     setState({ isPending: true, error: null })
-    const error = await perform(...args).then(() => null, toVaultError)
+    const failure = await perform(...args).then(() => null, toVaultError)
+    const error = failure?.kind === 'cancelled' ? null : failure
     isRunningRef.current = false
-    setState({ isPending: false, error: error?.kind === 'cancelled' ? null : error })
+    setState({ isPending: false, error })
+    if (error) reportAfterUnmount(error)
   }
 
   async function retry(): Promise<void> {

@@ -11,6 +11,7 @@ import { useIsOffline } from '../../stores/useScope'
 import { ActionNotice, ErrorNotice, RequestFallback } from '../errors/ErrorViews'
 import { joinDetails } from '../format/labels'
 import { useCopyText } from '../hooks/useCopyText'
+import { useOnReturn } from '../hooks/useOnReturn'
 import type { ItemScreenProps } from '../navigation/ItemRoute'
 import { Screen } from '../navigation/Screen'
 import { type ItemVersionsRequest, useItemVersions } from './useItemVersions'
@@ -66,6 +67,9 @@ export function VersionListScreen(props: VersionListScreenProps): ReactNode {
   const [sheet, setSheet] = useState<{ version: ItemVersion; isOpen: boolean } | null>(null)
   const versions = history.data ?? []
   const isCurrent = ({ version }: ItemVersion): boolean => version === history.currentVersion?.version
+
+  // A screen above this one may have enabled a version.
+  useOnReturn(() => versions.some(({ enabled }) => !enabled) && history.reload())
 
   const getAllActions = (version: ItemVersion): MenuAction[] => [
     ...(getActions?.(version, isCurrent(version)) ?? []),

@@ -1,6 +1,7 @@
 import { toVaultError } from '@keystow/core'
 import { useConfirm, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
+import { useNavigation } from 'expo-router'
 import { useDeletionTracker } from '../../stores/deletions'
 import { describeError } from '../errors/describeError'
 import { type Action, useAction } from '../hooks/useAction'
@@ -14,6 +15,7 @@ export function useDeleteItem(
 ): Action<[]> {
   const { t } = useLingui()
   const tracker = useDeletionTracker()
+  const navigation = useNavigation()
   const confirm = useConfirm()
   const showToast = useToast()
   const { kind, name, vaultName } = item
@@ -47,7 +49,8 @@ export function useDeleteItem(
     if (!isConfirmed || !(await authenticate(t`Delete ${name}`))) return
 
     await tracker.deleteItem(vault, item)
-    goBack()
+    // The user may have left during a slow deletion, and going back would then close another screen.
+    if (navigation.isFocused()) goBack()
     showToast({ message: t`Deleted ${name}`, action: { label: t`Undo`, onPress: undoDeletion } })
   })
 }

@@ -1,8 +1,9 @@
 import { IconButton, PAGE_MARGIN, Page, type PageProps, PageTitle, useIsWide, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
-import type { ReactNode } from 'react'
-import { goBack } from './navigation'
+import { type ReactNode, use } from 'react'
+import { goBack, HasListPaneContext } from './navigation'
+import { useAndroidBack } from './useAndroidBack'
 
 export interface ScreenProps extends Omit<PageProps, 'header'> {
   title: string
@@ -32,7 +33,8 @@ export function Screen({
   ...pageProps
 }: ScreenProps & { isBackHiddenWhenWide?: boolean }): ReactNode {
   const isWide = useIsWide()
-  const hasBackButton = !(isWide && isBackHiddenWhenWide)
+  useAndroidBack(onBack)
+  const hasBackButton = !(use(HasListPaneContext) && isBackHiddenWhenWide)
   // On a phone the title scrolls away with the content, which leaves room for the keyboard.
   const isTitleFixed = pageProps.isScrollable === false || !hasBackButton
   const pageTitle = <PageTitle title={title} subtitle={subtitle} actions={hasBackButton ? undefined : actions} />

@@ -12,14 +12,14 @@ import {
   YStack,
 } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import { useIsFocused } from 'expo-router'
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
 import XIcon from 'lucide-react-native/icons/x'
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
-import { BackHandler, Platform, StyleSheet, View } from 'react-native'
+import { type ReactNode, useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import Animated, { FadeInLeft, FadeInRight } from 'react-native-reanimated'
 import { WriteButton } from './FormScreen'
 import { goBack } from './navigation'
+import { useAndroidBack } from './useAndroidBack'
 
 const TRANSITION_DURATION_MS = 250
 
@@ -37,20 +37,6 @@ interface WizardScreenProps {
   notice?: ReactNode
   /** Remounted for each step, so the answers belong in the caller's form. */
   children: ReactNode
-}
-
-function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const isFocused = useIsFocused()
-  // The latest subscription wins, so subscribing on each render would take the press from an open sheet.
-  const handleBackPress = useEffectEvent((): boolean => {
-    onBack()
-    return true
-  })
-  useEffect(() => {
-    if (!isEnabled || !isFocused || Platform.OS !== 'android') return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
-    return () => subscription.remove()
-  }, [isEnabled, isFocused])
 }
 
 /** Returns the direction of the change while a new step slides in, and null afterwards. */
@@ -86,7 +72,7 @@ export function WizardScreen({
   const animation = transition && (transition === 'forward' ? FadeInRight : FadeInLeft)
   const goToPreviousStep = isFirstStep ? goBack : onBack
   useAnnouncement(`${stepLabel}. ${title}`)
-  useAndroidBack(!isFirstStep, onBack)
+  useAndroidBack(isFirstStep ? undefined : onBack)
 
   const header = (
     <YStack px={PAGE_MARGIN} pt={isWide ? '5' : '3'} pb="4" gap="3">

@@ -1,6 +1,7 @@
+import { isWriteRequest } from '@keystow/fake-cloud'
 import { act, screen } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
-import { press, pressRow, typeText } from '../../../tests/support/interactions'
+import { advanceTime, press, pressRow, typeText } from '../../../tests/support/interactions'
 import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from '../../../tests/support/renderApp'
 import { redirectSystemPath } from '../../app/+native-intent'
 
@@ -74,4 +75,39 @@ test('on a tablet, selecting another vault asks before it discards a draft', asy
   await press('Keep editing')
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('pager-token')
+})
+
+describe('a deletion', () => {
+  async function openDeletePrompt(fault) {
+    const { cloud } = await renderApp({ url: '/vaults/kv-sandbox-dev' })
+    await pressRow('prototype-api-key')
+    if (fault) cloud.faults.add({ ...fault, matches: isWriteRequest })
+    await press('Delete')
+  }
+
+  test('is not called slow while its confirmation is open', async () => {
+    await openDeletePrompt()
+    await advanceTime(6000)
+    expect(screen.queryByText('Still waiting for Azure…')).not.toBeOnTheScreen()
+  })
+
+  test('that ends after the user has left closes no other screen', async () => {
+    await openDeletePrompt({ type: 'slow', delayMs: 3000 })
+    await press('Delete')
+    await press('Back')
+
+    await advanceTime(4000)
+
+    expect(screen.getByRole('heading', { name: 'kv-sandbox-dev' })).toBeOnTheScreen()
+  })
+
+  test('that fails after the user has left is reported in a toast', async () => {
+    await openDeletePrompt({ type: 'timeout' })
+    await press('Delete')
+    await press('Back')
+
+    await advanceTime(31_000)
+
+    expect(screen.getByText(/^Your last change may or may not have gone through/)).toBeOnTheScreen()
+  })
 })

@@ -1,7 +1,7 @@
 import { memoizeByOwner } from '@keystow/core'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { AccountScope } from '../../stores/accountScope'
-import { getAuthenticationGuard } from './authenticationGuard'
+import { getAuthenticationGuard } from '../../stores/authenticationGuard'
 
 const OFFER_DURATION_MS = 20_000
 

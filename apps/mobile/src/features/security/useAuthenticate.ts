@@ -2,9 +2,9 @@ import { useConfirm } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { useServices } from '../../services/Services'
 import { getAppLock } from '../../stores/appLock'
+import { getAuthenticationGuard } from '../../stores/authenticationGuard'
 import { useSettings } from '../../stores/settings'
 import { useScope } from '../../stores/useScope'
-import { getAuthenticationGuard } from './authenticationGuard'
 
 type Authenticate = (reason: string) => Promise<boolean>
 

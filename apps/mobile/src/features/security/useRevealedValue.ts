@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 import { useStore } from 'zustand'
+import { getAuthenticationGuard } from '../../stores/authenticationGuard'
 import { useScope } from '../../stores/useScope'
-import { getAuthenticationGuard } from './authenticationGuard'
 import { useCaptureProtection } from './useCaptureProtection'
 
 /**

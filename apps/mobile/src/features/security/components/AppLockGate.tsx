@@ -3,8 +3,8 @@ import { AppState, type AppStateStatus, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useServices } from '../../../services/Services'
 import { getAppLock } from '../../../stores/appLock'
+import { getAuthenticationGuard } from '../../../stores/authenticationGuard'
 import { useActiveScope } from '../../../stores/useScope'
-import { getAuthenticationGuard } from '../authenticationGuard'
 import { LockScreen, PrivacyCover } from './LockScreen'
 
 /** Draws the app switcher's cover and the lock over `children`, which stay mounted so that drafts survive. */

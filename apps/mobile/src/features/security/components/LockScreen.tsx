@@ -8,7 +8,7 @@ import { useAction } from '../../../components/hooks/useAction'
 import { useServices } from '../../../services/Services'
 import type { AccountScope } from '../../../stores/accountScope'
 import { getAppLock } from '../../../stores/appLock'
-import { getAuthenticationGuard } from '../authenticationGuard'
+import { getAuthenticationGuard } from '../../../stores/authenticationGuard'
 import { getQuickCopyOffer } from '../quickCopyOffer'
 
 const MAX_ARTWORK_SIZE = 440

@@ -1,8 +1,8 @@
 import { memoizeByOwner } from '@keystow/core'
 import { AppState } from 'react-native'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { AuthenticationResult } from '../../services/UserAuthentication'
-import type { AccountScope } from '../../stores/accountScope'
+import type { AuthenticationResult } from '../services/UserAuthentication'
+import type { AccountScope } from './accountScope'
 
 interface GuardState {
   /** True while the system prompt is up, which takes the app out of the foreground on some devices. */
