@@ -17,6 +17,9 @@ const CURVES = new Map<string | undefined, EllipticCurve>([
   ['P-521', { ecdsa: p521, algorithm: 'ES512' }],
 ])
 
+// The default lookup table, which is built on first use, blocks Hermes for over a second on P-521.
+for (const { ecdsa } of CURVES.values()) ecdsa.Point.BASE.precompute(1)
+
 export function getEllipticCurve(name: string | undefined): EllipticCurve {
   const curve = CURVES.get(name)
   if (!curve) throw new FakeHttpError(400, 'BadParameter', `Unsupported curve: ${name}.`)

@@ -105,6 +105,13 @@ test('a changed ciphertext fails to decrypt', async () => {
   expect(await runOperation(key, 'decrypt', 'RSA-OAEP-256', bytes)).toEqual({ type: 'decryptionFailure' })
 })
 
+test('RSA1_5 refuses a block without its padding', async () => {
+  const key = await getKey('RSA', 2048)
+  const publicKey = { key: toPublicKeyPem(key.publicKey), padding: constants.RSA_NO_PADDING }
+  const ciphertext = publicEncrypt(publicKey, Buffer.alloc(256, 1))
+  expect(await runOperation(key, 'decrypt', 'RSA1_5', ciphertext)).toEqual({ type: 'decryptionFailure' })
+})
+
 test.each([
   ['RSA', 2048, 'RS256', 256],
   ['RSA', 2048, 'PS256', 256],
