@@ -2,7 +2,7 @@ import { findItem, getVault, isWriteRequest } from '@keystow/fake-cloud'
 import EC_JWK from '../../../../dev/fixtures/keys/ec-private.jwk.json'
 import { createSampleCloud, settle } from '../../tests/sampleCloud'
 import { createWriteOnce } from '../http/writeOnce'
-import { prepareKeyRotation, prepareNewKey } from './writeKey'
+import { createKeyRotator, prepareKeyRotation, prepareNewKey } from './writeKey'
 
 const NEW_KEY = { name: 'new-key', operations: ['sign'], enabled: true, notBefore: null, expires: null, tags: {} }
 const CREATION_INPUT = { ...NEW_KEY, keyType: 'EC', size: 2048, curve: 'P-256' }
@@ -92,6 +92,25 @@ test('an imported key keeps its public half and gains hardware protection', asyn
 test('a Standard vault refuses an HSM key', async () => {
   const { api, vault } = createSampleVault('kv-payments-dev')
   expect(await getOutcome(api.keys.create(vault, { ...CREATION_INPUT, keyType: 'EC-HSM' }))).toBe('badRequest')
+})
+
+test('a rotation that starts while another is pending adds no second version', async () => {
+  const { cloud, api, vault, countVersions } = createSampleVault()
+  const rotateKey = createKeyRotator(api, vault, 'ledger-signing')
+  cloud.faults.add({ type: 'lostResponse', count: 1, matches: isWriteRequest })
+
+  await settle(Promise.all([rotateKey(), rotateKey()]))
+
+  expect(countVersions('ledger-signing')).toBe(2)
+})
+
+test('a rotation that starts after another has ended adds its own version', async () => {
+  const { api, vault, countVersions } = createSampleVault()
+  const rotateKey = createKeyRotator(api, vault, 'ledger-signing')
+
+  await settle(rotateKey().then(rotateKey))
+
+  expect(countVersions('ledger-signing')).toBe(3)
 })
 
 test("a rotated version gets the policy's lifetime", async () => {

@@ -1,7 +1,7 @@
 import { assertNameIsUnused } from '../api/createItem'
 import type { VaultApi } from '../api/vaultApi'
 import { collectPages } from '../http/paging'
-import type { GuardedWrite } from '../http/writeOnce'
+import { createWriteOnce, type GuardedWrite } from '../http/writeOnce'
 import type { ItemVersion } from '../model/item'
 import type { VaultAddress } from '../model/vault'
 import type { KeyCreationInput, KeyImportInput } from './keysApi'
@@ -36,5 +36,20 @@ export function prepareKeyRotation(api: VaultApi, vault: VaultAddress, name: str
       return (await api.keys.rotate(vault, name)).metadata
     },
     findResult: async () => (await listVersions()).find(({ version }) => !earlierVersionIds.has(version)) ?? null,
+  }
+}
+
+export type RotateKey = () => Promise<ItemVersion>
+
+/** The returned function joins a rotation that is still pending, and checks an unconfirmed one before it rotates again. */
+export function createKeyRotator(api: VaultApi, vault: VaultAddress, name: string): RotateKey {
+  const writeOnce = createWriteOnce()
+  const rotation = prepareKeyRotation(api, vault, name)
+  let pendingRotation: Promise<ItemVersion> | null = null
+  return () => {
+    pendingRotation ??= writeOnce(name, rotation).finally(() => {
+      pendingRotation = null
+    })
+    return pendingRotation
   }
 }

@@ -40,6 +40,12 @@ export function KeyDetailScreen({ vault, item }: ItemScreenProps): ReactNode {
   const reloadRequests = (): Promise<unknown> => Promise.all([keyRequest.reload(), policyRequest.reload()])
   useOnReturn(reloadRequests)
 
+  function startRotation(): Promise<void> {
+    // The failure of an earlier deletion would hide the rotation's.
+    deletion.clearError()
+    return rotation.run()
+  }
+
   const operationsAction: MenuAction = {
     label: t`Change permitted operations`,
     icon: ListChecksIcon,
@@ -52,11 +58,11 @@ export function KeyDetailScreen({ vault, item }: ItemScreenProps): ReactNode {
       vault={vault}
       item={item}
       menuActions={[operationsAction]}
-      accessory={<ActionNotice action={deletion.error ? deletion : rotation} />}
+      accessory={<ActionNotice action={deletion.error || deletion.isPending ? deletion : rotation} />}
       onRefresh={() => Promise.all([inventory.syncVault(vault.name), reloadRequests()])}
       footer={[
         <DeleteItemButton key="delete" deletion={deletion} />,
-        <WriteButton key="rotate" label={t`Rotate now`} isLoading={rotation.isPending} onPress={rotation.run} />,
+        <WriteButton key="rotate" label={t`Rotate now`} isLoading={rotation.isPending} onPress={startRotation} />,
       ]}
     >
       {keyVersion && <KeyPanel keyVersion={keyVersion} />}

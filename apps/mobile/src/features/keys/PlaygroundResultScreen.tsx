@@ -92,6 +92,7 @@ export function PlaygroundResultScreen({ run, onEdit, onCarry }: PlaygroundResul
     <Screen
       title={t`Playground`}
       subtitle={keyVersion.metadata.name}
+      onBack={() => onEdit(input)}
       footer={
         isInverseAvailable
           ? [editButton, <Button key="inverse" label={t`${inverseLabel} this`} onPress={() => onCarry(inverseInput)} />]
