@@ -48,6 +48,39 @@ describe('backup', () => {
     expect(value.failures).toMatchObject([{ kind: 'key', name: null }])
   })
 
+  function setUpTwoPageVault() {
+    const context = createSampleCloud({ latencyMs: 80 })
+    const { state } = context.cloud
+    for (let index = 0; index < 30; index += 1) {
+      addSecret(state, getVault(state, 'kv-sandbox-dev'), { name: `secret-${index}`, values: ['a'] })
+    }
+    return { ...context, vault: context.getAddress('kv-sandbox-dev') }
+  }
+
+  const isLaterPage = ({ url }) => url.pathname === '/secrets' && url.searchParams.has('$skiptoken')
+
+  test('the first page is backed up while the next one is pending', async () => {
+    const { api, cloud, vault } = setUpTwoPageVault()
+    cloud.faults.add({ type: 'timeout', matches: isLaterPage })
+    const onProgress = jest.fn()
+
+    collectBackup(api, vault, WHOLE_VAULT_TARGETS, { ...OPTIONS, onProgress })
+    await jest.advanceTimersByTimeAsync(1000)
+
+    expect(onProgress).toHaveBeenLastCalledWith({ doneCount: 25, totalCount: 25 })
+  })
+
+  test('a retry after a failed page and a failed item holds each item once', async () => {
+    const { api, cloud, vault } = setUpTwoPageVault()
+    cloud.faults.add({ type: 'forbidden', count: 1, matches: isLaterPage })
+    cloud.faults.add({ type: 'forbidden', count: 1, matches: ({ url }) => url.pathname.endsWith('/backup') })
+    const { entries, failures } = (await settle(collectBackup(api, vault, WHOLE_VAULT_TARGETS, OPTIONS))).value
+
+    const { value } = await settle(collectBackup(api, vault, failures, OPTIONS, entries))
+
+    expect([entries.length, value.entries.length]).toEqual([24, 31])
+  })
+
   test('a cancelled backup has no result', async () => {
     const { api, getAddress } = createSampleCloud({ latencyMs: 80 })
     const controller = new AbortController()
@@ -77,6 +110,25 @@ describe('restore', () => {
     const { api, getAddress, getPlan } = await setUpRestore()
     await settle(api.items.delete(getAddress('kv-payments-dev'), TARGETS[0]))
     expect(await getPlan(getAddress('kv-payments-dev'))).toMatchObject([{ status: 'nameDeleted' }])
+  })
+
+  test('a name that is taken after the preview is skipped', async () => {
+    const { getPlan, runRestore } = await setUpRestore()
+    const stalePlan = await getPlan()
+    await runRestore(await getPlan())
+
+    expect(await runRestore(stalePlan)).toMatchObject([{ status: 'nameInUse' }])
+  })
+
+  test('an unconfirmed restore is reported as restored after two failed checks', async () => {
+    const { cloud, getPlan, runRestore } = await setUpRestore()
+    const plan = await getPlan()
+    cloud.faults.add({ type: 'lostResponse', count: 1, matches: isWriteRequest })
+    cloud.faults.add({ type: 'unreachable' })
+    const unconfirmedPlan = await runRestore(await runRestore(plan))
+    cloud.faults.clear()
+
+    expect(await runRestore(unconfirmedPlan)).toMatchObject([{ status: 'restored' }])
   })
 
   test('an item fails in another subscription', async () => {

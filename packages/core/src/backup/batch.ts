@@ -4,6 +4,7 @@ import type { ItemKind } from '../model/item'
 
 export interface BatchProgress {
   doneCount: number
+  /** The items known so far. It grows while a backup is still listing. */
   totalCount: number
 }
 
@@ -15,24 +16,44 @@ export interface BatchOptions {
 
 export interface ItemFailure {
   kind: ItemKind
-  /** Null when the items of `kind` could not be listed. */
+  /** Null when the items of `kind` could not all be listed. */
   name: string | null
   error: VaultError
 }
 
-export async function runBatch<Item>(
-  items: readonly Item[],
+interface BatchQueue<Item> {
+  /** Starts `items` as soon as there is capacity. */
+  add(items: readonly Item[]): void
+  waitUntilDone(): Promise<void>
+}
+
+/** `processItem` must not reject. */
+export function createBatchQueue<Item>(
   concurrency: number,
   { signal, onProgress }: BatchOptions,
   processItem: (item: Item) => Promise<void>
-): Promise<void> {
+): BatchQueue<Item> {
+  const queue = new PQueue({ concurrency })
   let doneCount = 0
-  onProgress?.({ doneCount, totalCount: items.length })
-  const tasks = items.map((item) => async () => {
+  let totalCount = 0
+
+  async function runTask(item: Item): Promise<void> {
     if (signal.aborted) return
     await processItem(item)
     doneCount += 1
-    onProgress?.({ doneCount, totalCount: items.length })
-  })
-  await new PQueue({ concurrency }).addAll(tasks)
+    onProgress?.({ doneCount, totalCount })
+  }
+
+  return {
+    add(items) {
+      totalCount += items.length
+      for (const item of items) void queue.add(() => runTask(item))
+    },
+    waitUntilDone: () => queue.onIdle(),
+  }
+}
+
+/** Identifies an item within its vault, where names ignore letter case. */
+export function getEntryKey({ kind, name }: { kind: ItemKind; name: string }): string {
+  return `${kind}/${name.toLowerCase()}`
 }

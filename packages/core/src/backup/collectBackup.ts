@@ -1,13 +1,12 @@
 import type { ItemTarget } from '../api/itemsApi'
 import type { VaultApi } from '../api/vaultApi'
-import { collectPages } from '../http/paging'
 import { toVaultError, VaultError } from '../http/VaultError'
-import { ITEM_KINDS, type ItemKind } from '../model/item'
+import { ITEM_KINDS } from '../model/item'
 import type { VaultAddress } from '../model/vault'
 import { BackupFileError } from './BackupFileError'
 import { MAX_BACKUP_FILE_BYTES } from './backupFile'
 import type { BackupEntry } from './backupPayload'
-import { type BatchOptions, type ItemFailure, runBatch } from './batch'
+import { type BatchOptions, createBatchQueue, getEntryKey, type ItemFailure } from './batch'
 
 const BACKUP_CONCURRENCY = 32
 
@@ -23,28 +22,22 @@ export interface CollectedBackup {
 
 /**
  * Downloads the blob of each target. Lists come from Azure, not from the cache, so that no new item is missed.
+ * The result includes `earlierEntries`, which are not downloaded again.
  * Rejects with `cancelled` after an abort, and with `tooLarge` as soon as the blobs exceed the file size limit.
  */
 export async function collectBackup(
   api: VaultApi,
   vault: VaultAddress,
   targets: readonly BackupTarget[],
-  options: BatchOptions
+  options: BatchOptions,
+  earlierEntries: readonly BackupEntry[] = []
 ): Promise<CollectedBackup> {
   const { signal } = options
-  const entries: BackupEntry[] = []
+  const entries = [...earlierEntries]
   const failures: ItemFailure[] = []
-  let byteCount = 0
-
-  async function listItems(kind: ItemKind): Promise<ItemTarget[]> {
-    try {
-      // A certificate's blob includes its managed secret and key.
-      return (await collectPages(api.items.list(vault, kind, { signal }))).filter((item) => !item.managed)
-    } catch (error) {
-      failures.push({ kind, name: null, error: toVaultError(error) })
-      return []
-    }
-  }
+  const addedKeys = new Set(entries.map(getEntryKey))
+  const queue = createBatchQueue(BACKUP_CONCURRENCY, options, backUpItem)
+  let byteCount = entries.reduce((count, { blob }) => count + blob.length, 0)
 
   async function backUpItem({ kind, name }: ItemTarget): Promise<void> {
     if (byteCount > MAX_BACKUP_FILE_BYTES) return
@@ -57,10 +50,27 @@ export async function collectBackup(
     }
   }
 
-  const itemLists = await Promise.all(
-    targets.map(({ kind, name }) => (name === null ? listItems(kind) : [{ kind, name }]))
-  )
-  await runBatch(itemLists.flat(), BACKUP_CONCURRENCY, options, backUpItem)
+  function addItems(items: readonly ItemTarget[]): void {
+    const newItems = items.filter((item) => !addedKeys.has(getEntryKey(item)))
+    for (const item of newItems) addedKeys.add(getEntryKey(item))
+    queue.add(newItems)
+  }
+
+  /** Each page is downloaded while the next one is listed. */
+  async function addTarget({ kind, name }: BackupTarget): Promise<void> {
+    if (name !== null) return addItems([{ kind, name }])
+    try {
+      for await (const page of api.items.list(vault, kind, { signal })) {
+        // A certificate's blob includes its managed secret and key.
+        addItems(page.filter((item) => !item.managed))
+      }
+    } catch (error) {
+      failures.push({ kind, name: null, error: toVaultError(error) })
+    }
+  }
+
+  await Promise.all(targets.map(addTarget))
+  await queue.waitUntilDone()
   if (signal.aborted) throw new VaultError('cancelled')
   if (byteCount > MAX_BACKUP_FILE_BYTES) throw new BackupFileError('tooLarge')
   // The responses arrive in any order.

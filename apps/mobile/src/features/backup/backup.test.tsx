@@ -1,7 +1,7 @@
 import { findItem, getVault } from '@keystow/fake-cloud'
 import { screen } from '@testing-library/react-native'
 import { createBackupFile, pickBackupFile } from '../../../tests/support/backupFiles'
-import { press, typeText } from '../../../tests/support/interactions'
+import { press, pressRow, typeText } from '../../../tests/support/interactions'
 import { renderApp } from '../../../tests/support/renderApp'
 
 const PASSPHRASE = 'a long passphrase'
@@ -40,6 +40,15 @@ test('a backup with a failed item is reported and named as partial', async () =>
   expect(screen.getByRole('heading', { name: 'Partial backup' })).toBeOnTheScreen()
   expect(screen.getByText('feature-flags')).toBeOnTheScreen()
   expect(file.name).toMatch(/-partial\.keystow$/)
+})
+
+test('the selection of a vault that cannot be read names the cause', async () => {
+  await renderApp({ url: '/vaults/kv-data-prod/backup' })
+  await press('Selected items', 'radio')
+
+  await pressRow('Choose items')
+
+  expect(await screen.findByText('The firewall blocks this phone')).toBeOnTheScreen()
 })
 
 test('a short passphrase is refused at its field', async () => {

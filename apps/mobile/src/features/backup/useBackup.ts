@@ -6,6 +6,7 @@ import {
   collectBackup,
   encodeBackupFile,
 } from '@keystow/core/backup'
+import { getVaultLists } from '@keystow/core/inventory'
 import { useLingui } from '@lingui/react/macro'
 import dayjs from 'dayjs'
 import { useState } from 'react'
@@ -16,23 +17,28 @@ import { useAuthenticate } from '../security'
 import { toFileProblem } from './describeFileProblem'
 import { type Batch, useBatch } from './useBatch'
 
+export interface BackupOutput extends CollectedBackup {
+  file: OutgoingFile
+  isEncrypted: boolean
+  /** True once the share sheet has been shown. It does not report whether the user saved the file. */
+  isShared: boolean
+}
+
 interface BackupState {
   batch: Batch
-  /** Adds `targets` to the result so far and writes the file. A null passphrase writes a plain file. */
+  /** Adds `targets` to the output so far and writes the file. A null passphrase writes a plain file. */
   create: Action<[targets: readonly BackupTarget[], passphrase: string | null]>
   share: Action<[]>
-  result: CollectedBackup | null
-  /** True while there is a file that the user has not yet been offered to save. */
-  hasUnsavedFile: boolean
+  output: BackupOutput | null
   problem: BackupFileProblem | null
 }
 
 export function useBackup(vault: KnownVault): BackupState {
   const { t } = useLingui()
-  const { api, account, services } = useScope()
+  const { api, account, inventory, services } = useScope()
   const authenticate = useAuthenticate()
   const batch = useBatch()
-  const [output, setOutput] = useState<{ result: CollectedBackup; file: OutgoingFile; isShared: boolean } | null>(null)
+  const [output, setOutput] = useState<BackupOutput | null>(null)
   const [problem, setProblem] = useState<BackupFileProblem | null>(null)
   const vaultName = vault.name
 
@@ -48,14 +54,21 @@ export function useBackup(vault: KnownVault): BackupState {
     }
   }
 
+  /** The cache supplies the total, because the backup starts before Azure has listed every item. */
+  function estimateItemCount(targets: readonly BackupTarget[]): number {
+    const lists = getVaultLists(inventory.store.getState(), vaultName)
+    return targets.reduce((count, { kind, name }) => count + (name === null ? lists[kind].items.length : 1), 0)
+  }
+
   const create = useAction(async (targets: readonly BackupTarget[], passphrase: string | null) => {
+    const options = batch.start(estimateItemCount(targets))
     // Whoever can restore the file can read its values, so it is guarded like a private export.
     if (!output && !(await authenticate(t`Back up ${vaultName}`))) return
     setProblem(null)
     try {
-      const { entries, failures } = await collectBackup(api, vault, targets, batch.start())
-      const result = { entries: [...(output?.result.entries ?? []), ...entries], failures }
-      setOutput({ result, file: await writeFile(result, passphrase), isShared: false })
+      const backup = await collectBackup(api, vault, targets, options, output?.entries)
+      const file = await writeFile(backup, passphrase)
+      setOutput({ ...backup, file, isEncrypted: passphrase !== null, isShared: false })
     } catch (error) {
       setProblem(toFileProblem(error))
       setOutput(null)
@@ -68,6 +81,5 @@ export function useBackup(vault: KnownVault): BackupState {
     setOutput({ ...output, isShared: true })
   })
 
-  const hasUnsavedFile = output !== null && output.result.entries.length > 0 && !output.isShared
-  return { batch, create, share, problem, hasUnsavedFile, result: output?.result ?? null }
+  return { batch, create, share, output, problem }
 }

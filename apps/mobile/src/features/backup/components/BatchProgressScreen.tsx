@@ -12,13 +12,16 @@ interface BatchProgressScreenProps extends Pick<ScreenProps, 'title' | 'subtitle
 
 export function BatchProgressScreen({ icon, activity, batch, ...screenProps }: BatchProgressScreenProps): ReactNode {
   const { t } = useLingui()
-  const { doneCount = 0, totalCount = 0 } = batch.progress ?? {}
+  const { doneCount, totalCount } = batch.progress
   return (
-    <Screen {...screenProps} footer={<Button variant="secondary" label={t`Cancel`} onPress={batch.cancel} />}>
+    <Screen
+      {...screenProps}
+      footer={<Button variant="secondary" label={t`Cancel`} isLoading={batch.isCancelled} onPress={batch.cancel} />}
+    >
       <StateView
         icon={icon}
-        title={activity}
-        message={batch.progress ? t`${doneCount} of ${totalCount} done. Keep Keystow open.` : t`Listing the items…`}
+        title={batch.isCancelled ? t`Stopping…` : activity}
+        message={totalCount > 0 ? t`${doneCount} of ${totalCount} done. Keep Keystow open.` : t`Listing the items…`}
       >
         <ProgressBar label={activity} height={10} value={totalCount > 0 ? doneCount / totalCount : 0} />
       </StateView>

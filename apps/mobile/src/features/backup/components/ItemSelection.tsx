@@ -1,23 +1,27 @@
-import { getItemKey, ITEM_KINDS, type ItemReference } from '@keystow/core'
-import { getVaultLists } from '@keystow/core/inventory'
+import { getItemKey, ITEM_KINDS, type ItemReference, type KnownVault } from '@keystow/core'
+import { getVaultError, getVaultItems, getVaultLists, isVaultSyncing } from '@keystow/core/inventory'
 import { Button, ChoiceRow, GroupedList, SearchField, StateView } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
+import ArchiveIcon from 'lucide-react-native/icons/archive'
 import SearchXIcon from 'lucide-react-native/icons/search-x'
 import { type ReactNode, useState } from 'react'
+import { LoadingState } from '../../../components/errors/ErrorViews'
 import { getKindPluralLabel } from '../../../components/format/labels'
 import { ITEM_APPEARANCE } from '../../../components/items/itemAppearance'
 import { Screen } from '../../../components/navigation/Screen'
+import { VaultErrorState } from '../../../components/vaults/VaultErrorState'
 import { useInventory } from '../../../stores/useInventory'
 
 interface ItemSelectionProps {
-  vaultName: string
+  vault: KnownVault
   value: readonly ItemReference[]
   onChange(items: ItemReference[]): void
   onDone(): void
 }
 
-export function ItemSelection({ vaultName, value, onChange, onDone }: ItemSelectionProps): ReactNode {
+export function ItemSelection({ vault, value, onChange, onDone }: ItemSelectionProps): ReactNode {
   const { t } = useLingui()
+  const vaultName = vault.name
   const lists = useInventory((state) => getVaultLists(state, vaultName))
   const [queryText, setQueryText] = useState('')
   const query = queryText.trim().toLowerCase()
@@ -44,6 +48,16 @@ export function ItemSelection({ vaultName, value, onChange, onDone }: ItemSelect
     )
   }
 
+  function renderEmptyState(): ReactNode {
+    if (getVaultItems(lists).length > 0) {
+      return <StateView icon={SearchXIcon} title={t`Nothing matches`} message={t`Try another name.`} />
+    }
+    if (isVaultSyncing(lists)) return <LoadingState />
+    const error = getVaultError(lists)
+    if (error) return <VaultErrorState vault={vault} error={error} />
+    return <StateView icon={ArchiveIcon} title={t`Nothing to back up`} message={t`This vault is empty.`} />
+  }
+
   return (
     <Screen
       title={t`Choose items`}
@@ -57,7 +71,7 @@ export function ItemSelection({ vaultName, value, onChange, onDone }: ItemSelect
         groups={groups}
         getRowKey={(item) => item.name}
         renderRow={renderRow}
-        emptyState={<StateView icon={SearchXIcon} title={t`Nothing matches`} />}
+        emptyState={renderEmptyState()}
       />
     </Screen>
   )

@@ -87,6 +87,9 @@ function BackupWarnings({ vault, manifest }: { vault: KnownVault; manifest: Back
 function RestoreOutcome({ plan, onRetry }: { plan: readonly RestoreItem[]; onRetry(): unknown }): ReactNode {
   const signInError = plan.find(({ error }) => error?.details.challenge)?.error
   if (signInError) return <ErrorNotice error={signInError} onRetry={onRetry} />
+  if (plan.length > 0 && plan.every(({ status }) => status === 'nameInUse' || status === 'nameDeleted')) {
+    return <MessageBox title={t`Nothing to restore`} message={t`Every name in this backup is taken in this vault.`} />
+  }
   if (!plan.some(({ status }) => status === 'restored' || status === 'failed')) return null
 
   const restoredCount = plan.filter(({ status }) => status === 'restored').length
@@ -110,15 +113,15 @@ export function RestorePreview({
   const vaultName = vault.name
   const request = useRequest(vaultName, (signal) => planRestore(api, vault, entries, { signal }))
   const plan = request.data ?? []
+  const restorableCount = plan.filter(isRestorable).length
   const restore = useAction(async () => {
-    request.setData(await restoreItems(api, vault, plan, batch.start()))
+    request.setData(await restoreItems(api, vault, plan, batch.start(restorableCount)))
     void inventory.syncVault(vaultName)
   })
   const heading = { title: t`Restore`, subtitle: t`Into ${vaultName}` }
   if (restore.isPending)
     return <BatchProgressScreen {...heading} icon={ArchiveRestoreIcon} activity={t`Restoring`} batch={batch} />
 
-  const restorableCount = plan.filter(isRestorable).length
   const footer =
     restorableCount > 0 ? (
       <WriteButton
