@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { type Cloud, getVaultUri } from '../model/cloud'
+import { getNetworkAccess, type PublicAccessSettings } from '../model/networkAccess'
 import { getResourceIdSegment, type Vault } from '../model/vault'
 
 const DEFAULT_SOFT_DELETE_DAYS = 90
@@ -24,9 +25,15 @@ export const vaultBodySchema = z.object({
 
 export type VaultBody = z.infer<typeof vaultBodySchema>
 
-function getNetworkAccess({ publicNetworkAccess, networkAcls }: VaultBody['properties']): Vault['networkAccess'] {
-  if (publicNetworkAccess?.toLowerCase() === 'disabled') return 'private'
-  return networkAcls?.defaultAction?.toLowerCase() === 'deny' ? 'selected' : 'all'
+/** Azure can omit both properties on a vault that is open to all networks. */
+export function toPublicAccessSettings({
+  publicNetworkAccess,
+  networkAcls,
+}: Pick<VaultBody['properties'], 'publicNetworkAccess' | 'networkAcls'>): PublicAccessSettings {
+  return {
+    isPublicAccessEnabled: publicNetworkAccess?.toLowerCase() !== 'disabled',
+    defaultAction: networkAcls?.defaultAction?.toLowerCase() === 'deny' ? 'Deny' : 'Allow',
+  }
 }
 
 export function toVault(cloud: Cloud, { id, name, location, tags, properties }: VaultBody): Vault {
@@ -42,7 +49,7 @@ export function toVault(cloud: Cloud, { id, name, location, tags, properties }: 
     softDeleteDays: properties.softDeleteRetentionInDays ?? DEFAULT_SOFT_DELETE_DAYS,
     purgeProtection: properties.enablePurgeProtection ?? false,
     permissionModel: properties.enableRbacAuthorization ? 'rbac' : 'accessPolicy',
-    networkAccess: getNetworkAccess(properties),
+    networkAccess: getNetworkAccess(toPublicAccessSettings(properties)),
     tags: tags ?? {},
   }
 }

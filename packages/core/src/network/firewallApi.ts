@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { toPublicAccessSettings } from '../api/vaultSchema'
 import type { AzureClient, RequestOptions } from '../http/azureClient'
 import { API_VERSIONS } from '../http/requests'
 import {
@@ -37,8 +38,7 @@ type FirewallBody = z.infer<typeof firewallSchema>
 
 function toNetworkRules({ publicNetworkAccess, networkAcls }: FirewallBody): NetworkRules {
   return {
-    isPublicAccessEnabled: publicNetworkAccess?.toLowerCase() !== 'disabled',
-    defaultAction: networkAcls?.defaultAction?.toLowerCase() === 'deny' ? 'Deny' : 'Allow',
+    ...toPublicAccessSettings({ publicNetworkAccess, networkAcls }),
     allowsTrustedServices: networkAcls?.bypass?.toLowerCase() !== 'none',
     ipRules: [...new Set(networkAcls?.ipRules?.map(({ value }) => toCidr(value)))],
     vnetRuleIds: networkAcls?.virtualNetworkRules?.map(({ id }) => id) ?? [],

@@ -1,5 +1,6 @@
 import type { VaultApi } from '../api/vaultApi'
 import type { GuardedWrite } from '../http/writeOnce'
+import { getNetworkAccess } from '../model/networkAccess'
 import type { Vault, VaultAddress } from '../model/vault'
 import { probeDataAccess } from './dataAccess'
 import { findCoveringRules } from './ipRules'
@@ -7,7 +8,6 @@ import {
   applyFirewallChange,
   diffNetworkRules,
   type FirewallChange,
-  getNetworkAccess,
   isFirewallChangeApplied,
   type NetworkRules,
 } from './networkRules'

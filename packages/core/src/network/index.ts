@@ -1,3 +1,4 @@
+export { getNetworkAccess } from '../model/networkAccess'
 export type { ConnectionDecision, EndpointConnection } from './connectionsApi'
 export * from './dataAccess'
 export * from './endpointDns'

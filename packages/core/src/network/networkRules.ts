@@ -1,12 +1,9 @@
-import type { Vault } from '../model/vault'
+import type { PublicAccessSettings } from '../model/networkAccess'
 
 export const MAX_IP_RULE_COUNT = 1000
 export const MAX_SUBNET_RULE_COUNT = 200
 
-export interface FirewallSettings {
-  /** False overrides every other setting and rule. */
-  isPublicAccessEnabled: boolean
-  defaultAction: 'Allow' | 'Deny'
+export interface FirewallSettings extends PublicAccessSettings {
   allowsTrustedServices: boolean
 }
 
@@ -40,11 +37,6 @@ export const EMPTY_FIREWALL_CHANGE: FirewallChange = {
 /** A bare address equals its /32. */
 export function toCidr(ipRule: string): string {
   return ipRule.includes('/') ? ipRule : `${ipRule}/32`
-}
-
-export function getNetworkAccess({ isPublicAccessEnabled, defaultAction }: FirewallSettings): Vault['networkAccess'] {
-  if (!isPublicAccessEnabled) return 'private'
-  return defaultAction === 'Deny' ? 'selected' : 'all'
 }
 
 function excludeEntries(entries: readonly string[], excludedEntries: readonly string[]): string[] {
