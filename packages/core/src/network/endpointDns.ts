@@ -1,7 +1,7 @@
 import type { VaultApi } from '../api/vaultApi'
 import type { DnsZone, NetworkLink, RecordSet } from '../dns/dnsModel'
 import type { RequestOptions } from '../http/azureClient'
-import { catchNotFound, isVaultError } from '../http/VaultError'
+import { catchForbidden, catchNotFound, isVaultError } from '../http/VaultError'
 import { isSameName } from '../model/item'
 import type { Subscription } from '../model/vault'
 import type { EndpointConnection } from './connectionsApi'
@@ -22,6 +22,7 @@ export interface EndpointDns {
   /** The zone that the endpoint's network resolves from, or else the best one to link. Null when there is none. */
   vaultZone: VaultZone | null
   hasLink: boolean
+  /** False also when the record holds the address of another endpoint. */
   hasRecord: boolean
 }
 
@@ -60,6 +61,23 @@ export function getRecordAddresses(recordSet: RecordSet | null | undefined): str
   return recordSet?.records.flatMap(({ ipv4Address }) => ipv4Address ?? []) ?? []
 }
 
+/** With an empty `endpointAddresses`, any address passes. */
+export function hasEndpointRecord(recordSet: RecordSet | null, endpointAddresses: readonly string[]): boolean {
+  const addresses = getRecordAddresses(recordSet)
+  return addresses.length > 0 && endpointAddresses.every((address) => addresses.includes(address))
+}
+
+/** Azure lists the addresses on the endpoint or, once it has one, on its zone group. */
+async function findEndpointAddresses(
+  api: VaultApi,
+  endpoint: PrivateEndpoint,
+  options?: RequestOptions
+): Promise<string[]> {
+  if (endpoint.ipAddresses.length > 0) return endpoint.ipAddresses
+  const group = await catchForbidden(api.network.findZoneGroup(endpoint, options), null)
+  return group?.ipAddresses ?? []
+}
+
 /** Resolves to null when the endpoint cannot be read, as when it belongs to another team or tenant. */
 export async function checkEndpointDns(
   api: VaultApi,
@@ -77,11 +95,10 @@ export async function checkEndpointDns(
 
   const networkId = getSubnetNetworkId(endpoint.subnetId)
   const vaultZone = chooseVaultZone(vaultZones, networkId)
-  const addresses = getRecordAddresses(vaultZone?.recordSet)
   return {
     endpoint,
     vaultZone,
     hasLink: isNetworkLinked(vaultZone?.links ?? [], networkId),
-    hasRecord: addresses.length > 0 && endpoint.ipAddresses.every((address) => addresses.includes(address)),
+    hasRecord: hasEndpointRecord(vaultZone?.recordSet ?? null, await findEndpointAddresses(api, endpoint, options)),
   }
 }

@@ -2,7 +2,7 @@ import type { VaultApi } from '../api/vaultApi'
 import { pollUntil } from '../http/polling'
 import { catchNotFound, VaultError } from '../http/VaultError'
 import { isSameName } from '../model/item'
-import { getRecordAddresses, isNetworkLinked } from './endpointDns'
+import { hasEndpointRecord, isNetworkLinked } from './endpointDns'
 import type { EndpointInput } from './endpointsApi'
 import { getResourceName, getSubnetNetworkId, isSameResourceId, type ResourceReference } from './resourceId'
 
@@ -72,9 +72,10 @@ async function ensureRecord(api: VaultApi, { endpoint, zone, vaultName }: Endpoi
   // Replacing a working group would delete its record from a zone that other networks may use.
   const key = { type: 'A', name: vaultName } as const
   const recordSet = await catchNotFound(api.dns.getRecordSet(zone, key))
-  if (getRecordAddresses(recordSet).length > 0) return
+  if (hasEndpointRecord(recordSet, group.ipAddresses)) return
   const records = group.ipAddresses.map((ipv4Address) => ({ ipv4Address }))
-  await api.dns.setRecordSet(zone, { ...key, ttl: ENDPOINT_RECORD_TTL, records, metadata: {} }, recordSet?.etag ?? null)
+  const input = { ...key, ttl: ENDPOINT_RECORD_TTL, records, metadata: recordSet?.metadata ?? {} }
+  await api.dns.setRecordSet(zone, input, recordSet?.etag ?? null)
 }
 
 export function planEndpointCreation(api: VaultApi, endpoint: ResourceReference, input: EndpointInput): EndpointStage {

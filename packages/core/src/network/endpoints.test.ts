@@ -99,22 +99,33 @@ describe('the DNS check', () => {
     expect(await checkWarehouse(context)).toMatchObject({ hasLink: false, hasRecord: true })
   })
 
-  test('finds a deleted record', async () => {
-    const context = createSampleNetwork()
-    const { zone, recordSet } = (await checkWarehouse(context)).vaultZone
-    await settle(context.api.dns.deleteRecordSet(zone, recordSet))
-    expect(await checkWarehouse(context)).toMatchObject({ hasLink: true, hasRecord: false })
-  })
+  describe.each([
+    ['deleted', ({ dns }, { zone, recordSet }) => dns.deleteRecordSet(zone, recordSet)],
+    [
+      'pointed at another endpoint',
+      ({ dns }, { zone, recordSet }) =>
+        dns.setRecordSet(zone, { ...recordSet, records: [{ ipv4Address: '10.10.1.9' }] }, recordSet.etag),
+    ],
+  ])('of a record that was %s', (_description, breakRecord) => {
+    async function setUpBrokenRecord() {
+      const context = createSampleNetwork()
+      const { endpoint, vaultZone } = await checkWarehouse(context)
+      await settle(breakRecord(context.api, vaultZone))
+      const plan = { endpoint, subnetId: endpoint.subnetId, vaultName: 'kv-data-prod', zone: vaultZone.zone }
+      return { ...context, plan }
+    }
 
-  test('passes again after a deleted record is repaired', async () => {
-    const context = createSampleNetwork()
-    const { endpoint, vaultZone } = await checkWarehouse(context)
-    await settle(context.api.dns.deleteRecordSet(vaultZone.zone, vaultZone.recordSet))
+    test('fails', async () => {
+      expect(await checkWarehouse(await setUpBrokenRecord())).toMatchObject({ hasLink: true, hasRecord: false })
+    })
 
-    const plan = { endpoint, subnetId: endpoint.subnetId, vaultName: 'kv-data-prod', zone: vaultZone.zone }
-    await settle(runStages(planEndpointDns(context.api, plan)))
+    test("finds the endpoint's address after the repair", async () => {
+      const context = await setUpBrokenRecord()
 
-    expect(getRecordAddresses((await checkWarehouse(context)).vaultZone.recordSet)).toEqual(['10.20.2.4'])
+      await settle(runStages(planEndpointDns(context.api, context.plan)))
+
+      expect(getRecordAddresses((await checkWarehouse(context)).vaultZone.recordSet)).toEqual(['10.20.2.4'])
+    })
   })
 
   test('has no result for an endpoint that the user cannot read', async () => {

@@ -30,7 +30,7 @@ export interface EndpointsApi {
   getEndpoint(endpoint: ResourceReference, options?: RequestOptions): Promise<PrivateEndpoint>
   /** Overwrites an endpoint of the same name. */
   setEndpoint(endpoint: ResourceReference, input: EndpointInput): Promise<void>
-  findZoneGroup(endpoint: ResourceReference): Promise<ZoneGroup | null>
+  findZoneGroup(endpoint: ResourceReference, options?: RequestOptions): Promise<ZoneGroup | null>
   setZoneGroup(endpoint: ResourceReference, groupName: string, zoneId: string): Promise<void>
 }
 
@@ -94,8 +94,12 @@ export function createEndpointsApi(client: AzureClient): EndpointsApi {
       return resources.write('PUT', endpoint, { body: { location, properties } })
     },
 
-    async findZoneGroup(endpoint) {
-      const groups = await resources.list(getChildReference(endpoint, '/privateDnsZoneGroups'), zoneGroupSchema)
+    async findZoneGroup(endpoint, options) {
+      const groups = await resources.list(
+        getChildReference(endpoint, '/privateDnsZoneGroups'),
+        zoneGroupSchema,
+        options
+      )
       return groups[0] ?? null
     },
 

@@ -1,5 +1,5 @@
 import { getResourceIdSegment } from '@keystow/core'
-import { type EndpointConnection, type EndpointDns, getResourceName } from '@keystow/core/network'
+import { type EndpointConnection, type EndpointDns, getRecordAddresses, getResourceName } from '@keystow/core/network'
 import { Badge, type BadgeProps, ListRow, Text } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import PlugIcon from 'lucide-react-native/icons/plug'
@@ -9,9 +9,10 @@ export function getEndpointName({ endpointId, name }: EndpointConnection): strin
   return endpointId ? getResourceName(endpointId) : name
 }
 
-export function describeDnsProblem({ hasLink, hasRecord }: EndpointDns): string | null {
-  if (hasLink) return hasRecord ? null : t`DNS record missing`
-  return hasRecord ? t`DNS link missing` : t`DNS record and link missing`
+export function describeDnsProblem({ hasLink, hasRecord, vaultZone }: EndpointDns): string | null {
+  if (hasRecord) return hasLink ? null : t`DNS link missing`
+  if (!hasLink) return t`DNS record and link missing`
+  return getRecordAddresses(vaultZone?.recordSet).length > 0 ? t`DNS record points elsewhere` : t`DNS record missing`
 }
 
 export function ConnectionStatusBadge({ status }: Pick<EndpointConnection, 'status'>): ReactNode {
