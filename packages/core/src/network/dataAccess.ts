@@ -2,6 +2,7 @@ import type { VaultApi } from '../api/vaultApi'
 import type { RequestOptions } from '../http/azureClient'
 import { pollUntil } from '../http/polling'
 import { isVaultError } from '../http/VaultError'
+import { ITEM_KINDS } from '../model/item'
 import type { VaultAddress } from '../model/vault'
 
 const RULE_POLL_INTERVAL_MS = 3000
@@ -13,18 +14,24 @@ export type DataAccess =
   /** `clientAddress` is missing when Azure's message does not name it. */
   | { status: 'blocked'; clientAddress: string | undefined }
 
-/** Sends one list request, which returns no value. A missing role counts as `allowed`: the network is not the cause. */
+/**
+ * Sends a list request, which returns no value. Azure may report a missing role before the firewall, so that refusal
+ * leads to the next item kind. A role for no kind counts as `allowed`: no rule would help.
+ */
 export async function probeDataAccess(
   api: VaultApi,
   vault: VaultAddress,
   options?: RequestOptions
 ): Promise<DataAccess> {
-  try {
-    for await (const _firstPage of api.items.list(vault, 'secret', options)) break
-  } catch (error) {
-    if (isVaultError(error, 'firewall')) return { status: 'blocked', clientAddress: error.details.clientAddress }
-    if (isVaultError(error, 'privateOnly')) return { status: 'privateOnly' }
-    if (!isVaultError(error, 'forbidden')) throw error
+  for (const kind of ITEM_KINDS) {
+    try {
+      for await (const _firstPage of api.items.list(vault, kind, options)) break
+      return { status: 'allowed' }
+    } catch (error) {
+      if (isVaultError(error, 'firewall')) return { status: 'blocked', clientAddress: error.details.clientAddress }
+      if (isVaultError(error, 'privateOnly')) return { status: 'privateOnly' }
+      if (!isVaultError(error, 'forbidden')) throw error
+    }
   }
   return { status: 'allowed' }
 }
@@ -36,17 +43,16 @@ export async function probeDataAccess(
 export async function waitForDataAccess(
   api: VaultApi,
   vault: VaultAddress,
-  clientAddress: string,
-  { signal }: RequestOptions = {}
+  clientAddress: string
 ): Promise<DataAccess> {
   let access: DataAccess = { status: 'blocked', clientAddress }
   async function hasAccessChanged(): Promise<boolean> {
-    access = await probeDataAccess(api, vault, { signal })
+    access = await probeDataAccess(api, vault)
     return access.clientAddress !== clientAddress
   }
 
   try {
-    await pollUntil(hasAccessChanged, { signal, intervalMs: RULE_POLL_INTERVAL_MS, timeoutMs: RULE_POLL_TIMEOUT_MS })
+    await pollUntil(hasAccessChanged, { intervalMs: RULE_POLL_INTERVAL_MS, timeoutMs: RULE_POLL_TIMEOUT_MS })
   } catch (error) {
     if (!isVaultError(error, 'timeout')) throw error
   }

@@ -28,6 +28,16 @@ describe('a change', () => {
     expect(getIpRules(fakeVault)).toEqual(['198.51.100.0/26', '192.0.2.99/32', '203.0.113.24/32'])
   })
 
+  test('keeps another change that starts at the same time', async () => {
+    const { api, vault, fakeVault } = createSampleNetwork()
+    const removeRule = (rule) =>
+      api.network.changeRules(vault, { ...EMPTY_FIREWALL_CHANGE, ipRules: { added: [], removed: [rule] } })
+
+    await settle(Promise.all([removeRule('198.51.100.0/26'), removeRule('192.0.2.17/32')]))
+
+    expect(getIpRules(fakeVault)).toEqual([])
+  })
+
   test('keeps the options of a subnet rule', async () => {
     const { api, vault, fakeVault } = createSampleNetwork()
     fakeVault.properties.networkAcls.virtualNetworkRules[0].ignoreMissingVnetServiceEndpoint = true
@@ -135,6 +145,12 @@ describe('data access', () => {
     const { api, cloud, vault } = createSampleNetwork()
     cloud.faults.add({ type: 'forbidden' })
     expect((await settle(probeDataAccess(api, vault))).value).toEqual({ status: 'allowed' })
+  })
+
+  test('a user with no role for secrets still learns of the block', async () => {
+    const { api, cloud, vault } = createSampleNetwork()
+    cloud.faults.add({ type: 'forbidden', matches: ({ url }) => url.pathname === '/secrets' })
+    expect((await settle(probeDataAccess(api, vault))).value.clientAddress).toBe('203.0.113.24')
   })
 
   test('the wait ends when the rule takes effect', async () => {

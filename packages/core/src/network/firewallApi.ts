@@ -1,3 +1,4 @@
+import PQueue from 'p-queue'
 import { z } from 'zod'
 import { toPublicAccessSettings } from '../api/vaultSchema'
 import type { AzureClient, RequestOptions } from '../http/azureClient'
@@ -64,16 +65,19 @@ function toChangedBody(currentBody: FirewallBody, change: FirewallChange): Firew
 
 export function createFirewallApi(client: AzureClient): FirewallApi {
   const resources = createResourceClient(client, API_VERSIONS.vaultManagement)
+  // Two changes that read the same rules would each undo the other.
+  const changeQueue = new PQueue({ concurrency: 1 })
+
+  async function writeChange(vault: ResourceReference, change: FirewallChange): Promise<NetworkRules> {
+    const currentBody = await resources.get(vault, firewallSchema)
+    const currentRules = toNetworkRules(currentBody)
+    if (isFirewallChangeApplied(currentRules, change)) return currentRules
+    const body = { properties: toChangedBody(currentBody, change) }
+    return toNetworkRules(await client.fetchJson(resources.buildRequest('PATCH', vault, { body }), firewallSchema))
+  }
 
   return {
     getRules: (vault, options) => resources.get(vault, firewallSchema.transform(toNetworkRules), options),
-
-    async changeRules(vault, change) {
-      const currentBody = await resources.get(vault, firewallSchema)
-      const currentRules = toNetworkRules(currentBody)
-      if (isFirewallChangeApplied(currentRules, change)) return currentRules
-      const body = { properties: toChangedBody(currentBody, change) }
-      return toNetworkRules(await client.fetchJson(resources.buildRequest('PATCH', vault, { body }), firewallSchema))
-    },
+    changeRules: (vault, change) => changeQueue.add(() => writeChange(vault, change)),
   }
 }

@@ -14,6 +14,8 @@ import { useReloadingRequest } from '../../components/hooks/useReloadingRequest'
 import { useInventory } from '../../stores/useInventory'
 import { useIsOffline, useScope } from '../../stores/useScope'
 import { AllowedAddressReminder } from './allowed-addresses/AllowedAddressReminder'
+import { forgetMissingAddresses } from './allowed-addresses/addressRules'
+import { useOnAddressForgotten } from './allowed-addresses/allowedAddresses'
 import { AccessSummary } from './components/AccessSummary'
 import { ScrollPane } from './components/ScrollPane'
 import { ConnectionRow } from './endpoints/ConnectionRow'
@@ -41,15 +43,19 @@ function describeFirewall(rules: NetworkRules): string {
 }
 
 export function NetworkingTab({ vault }: { vault: Vault }): ReactNode {
-  const { api, inventory } = useScope()
+  const scope = useScope()
+  const { api, inventory } = scope
   const isOffline = useIsOffline()
   const request = useReloadingRequest(vault.id, async (signal) => {
     const [rules, connections] = await Promise.all([
       api.network.getRules(vault, { signal }),
       api.network.listConnections(vault, { signal }),
     ])
+    // A failure to store this must not hide the rules. The next load repeats it.
+    forgetMissingAddresses(scope, vault.name, rules).catch(() => undefined)
     return { rules, connections }
   })
+  useOnAddressForgotten(request.reload)
   const dnsRequest = useEndpointDns(vault, request.data?.connections ?? [])
   const refreshTab = (): Promise<unknown> =>
     Promise.all([request.reload(), dnsRequest.reload(), inventory.syncVault(vault.name)])
@@ -71,7 +77,7 @@ export function NetworkingTab({ vault }: { vault: Vault }): ReactNode {
     <ScrollPane onRefresh={refreshTab}>
       {request.error && !isOffline && <ErrorNotice tone="warning" error={request.error} onRetry={refreshTab} />}
       <BlockedNotice vaultName={vault.name} />
-      <AllowedAddressReminder vaultName={vault.name} onRemoved={request.reload} />
+      <AllowedAddressReminder vaultName={vault.name} />
       <AccessSummary
         rules={rules}
         approvedEndpointCount={connections.filter(({ status }) => status === 'Approved').length}

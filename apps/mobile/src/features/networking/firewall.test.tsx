@@ -41,6 +41,32 @@ describe('Allow my IP', () => {
     expect(getIpRules(cloud)).toEqual(['198.51.100.0/26', '192.0.2.17/32'])
   })
 
+  test('opens the vault when the rule takes effect after the user has gone back', async () => {
+    const { cloud } = await renderApp({ url: '/vaults/kv-data-prod' })
+    await press('Allow my IP')
+    cloud.faults.add({ type: 'slow', delayMs: 10_000, count: 1, matches: isWriteRequest })
+    await press('Allow 203.0.113.24')
+    await press('Back')
+
+    await advanceTime(10_000)
+
+    expect(await screen.findByText('warehouse-db-connection')).toBeOnTheScreen()
+  })
+
+  test('drops the reminder of a rule that a colleague has removed', async () => {
+    const { cloud } = await renderApp({ url: '/vaults/kv-data-prod' })
+    await press('Allow my IP')
+    await press('Allow 203.0.113.24')
+    await screen.findByText('warehouse-db-connection')
+    getAcls(cloud).ipRules.pop()
+    jest.setSystemTime(Date.now() + 6 * 60_000)
+
+    await press('Networking', 'tab')
+
+    await screen.findByText(/^Only 2 address ranges/)
+    expect(screen.queryByText(/still allows/)).not.toBeOnTheScreen()
+  })
+
   test('says to use the private network for a private-only vault', async () => {
     const environment = createTestEnvironment()
     getVault(environment.cloud.state, 'kv-data-prod').properties.publicNetworkAccess = 'Disabled'

@@ -9,5 +9,5 @@ export async function recordNetworkRules(scope: AccountScope, vaultName: string,
   const vault = inventory.store.getState().vaults.get(vaultName)
   if (vault && hasVaultResource(vault)) inventory.upsertVault({ ...vault, networkAccess: getNetworkAccess(rules) })
   void inventory.syncVault(vaultName)
-  await forgetAllowedAddresses(scope, vaultName, (address) => !rules.ipRules.includes(toCidr(address)))
+  await forgetAllowedAddresses(scope, vaultName, ({ address }) => !rules.ipRules.includes(toCidr(address)))
 }

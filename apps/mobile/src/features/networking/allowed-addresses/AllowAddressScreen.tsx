@@ -1,16 +1,6 @@
 import { type Vault, VaultError } from '@keystow/core'
 import { findIpRuleProblem } from '@keystow/core/network'
-import {
-  Button,
-  InfoRow,
-  MessageBox,
-  RowGroup,
-  StageList,
-  type StageStatus,
-  StateView,
-  Text,
-  useToast,
-} from '@keystow/ui'
+import { Button, InfoRow, MessageBox, RowGroup, StageList, type StageStatus, StateView, Text } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import { router } from 'expo-router'
 import ShieldAlertIcon from 'lucide-react-native/icons/shield-alert'
@@ -37,7 +27,7 @@ function UnusableAddressState({ vaultName, address }: { vaultName: string; addre
 
 function AllowProgress({ allow, isSaved }: { allow: ActionStatus; isSaved: boolean }): ReactNode {
   const activeStatus: StageStatus = allow.isPending ? 'running' : 'failed'
-  const waitingDetail = allow.isPending ? t`This can take a few minutes` : t`No access yet`
+  const waitingDetail = allow.isPending ? t`This can take a few minutes. You can leave this screen.` : t`No access yet`
   return (
     <StageList
       stages={[
@@ -53,12 +43,8 @@ function AllowProgress({ allow, isSaved }: { allow: ActionStatus; isSaved: boole
 }
 
 export function AllowAddressScreen({ vault }: { vault: Vault }): ReactNode {
-  const showToast = useToast()
   const vaultName = vault.name
-  const { access, allow, savedAddress } = useAllowAddress(vault, () => {
-    showToast({ message: t`This phone can now reach ${vaultName}` })
-    goBack()
-  })
+  const { access, allow, savedAddress } = useAllowAddress(vault)
   const titleProps = { title: t`Allow my IP`, subtitle: vaultName }
   const status = access.data?.status
   const address = access.data?.clientAddress

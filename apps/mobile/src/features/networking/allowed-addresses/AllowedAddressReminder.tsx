@@ -1,7 +1,7 @@
 import { MessageBox, useToast, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import DoorOpenIcon from 'lucide-react-native/icons/door-open'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { ActionNotice } from '../../../components/errors/ErrorViews'
 import { formatAge } from '../../../components/format/dates'
 import { useAction } from '../../../components/hooks/useAction'
@@ -13,32 +13,31 @@ import { type AllowedAddress, useAllowedAddresses } from './allowedAddresses'
 interface AllowedAddressReminderProps {
   /** Defaults to all vaults of the account. */
   vaultName?: string
-  onRemoved?(): unknown
 }
 
 /** Lists the rules that "Allow my IP" added, and removes one in a tap. Renders nothing when there are none. */
-export function AllowedAddressReminder({ vaultName, onRemoved }: AllowedAddressReminderProps): ReactNode {
+export function AllowedAddressReminder({ vaultName }: AllowedAddressReminderProps): ReactNode {
   const { t } = useLingui()
   const scope = useScope()
   const isOffline = useIsOffline()
   const showToast = useToast()
   const now = useNow()
   const entries = useAllowedAddresses().filter(({ vault }) => vaultName === undefined || vault.name === vaultName)
+  const [lastEntry, setLastEntry] = useState<AllowedAddress | null>(null)
 
-  // One removal at a time: two that read a vault's rules together would each restore the other's address.
   const removal = useAction(async (entry: AllowedAddress) => {
     const { address } = entry
     const { name } = entry.vault
+    setLastEntry(entry)
     await removeAddressRule(scope, entry)
     showToast({ message: t`Removed ${address} from ${name}` })
-    onRemoved?.()
   })
 
   function renderEntry(entry: AllowedAddress): ReactNode {
     const { address } = entry
     const { name } = entry.vault
     const age = formatAge(entry.addedAt, now)
-    const label = removal.isPending ? t`Removing…` : t`Remove rule`
+    const label = removal.isPending && entry === lastEntry ? t`Removing…` : t`Remove rule`
     return (
       <MessageBox
         key={`${name} ${address}`}

@@ -1,8 +1,11 @@
 import { catchNotFound, isVaultError, type Vault } from '@keystow/core'
-import { EMPTY_FIREWALL_CHANGE, isAddressAllowed, toCidr } from '@keystow/core/network'
+import { EMPTY_FIREWALL_CHANGE, isAddressAllowed, type NetworkRules, toCidr } from '@keystow/core/network'
 import type { AccountScope } from '../../../stores/accountScope'
 import { recordNetworkRules } from '../recordNetworkRules'
 import { type AllowedAddress, forgetAllowedAddresses, rememberAllowedAddress } from './allowedAddresses'
+
+/** A reminder is stored before its rule is written, so the rule of a younger one may still appear. */
+const MAX_WRITE_DURATION_MS = 5 * 60_000
 
 /** Writes nothing when a rule already covers `address`, so that a colleague's rule is never offered for removal. */
 export async function addAddressRule(scope: AccountScope, vault: Vault, address: string): Promise<void> {
@@ -16,7 +19,7 @@ export async function addAddressRule(scope: AccountScope, vault: Vault, address:
     await api.network.changeRules(vault, { ...EMPTY_FIREWALL_CHANGE, ipRules })
   } catch (error) {
     const mayExist = isVaultError(error) && (error.details.isOutcomeUnknown || error.kind === 'cancelled')
-    if (!mayExist) await forgetAllowedAddresses(scope, vault.name, (other) => other === address)
+    if (!mayExist) await forgetAllowedAddresses(scope, vault.name, (entry) => entry.address === address)
     throw error
   }
 }
@@ -26,4 +29,14 @@ export async function removeAddressRule(scope: AccountScope, { vault, address }:
   const rules = await catchNotFound(scope.api.network.changeRules(vault, { ...EMPTY_FIREWALL_CHANGE, ipRules }))
   if (rules) await recordNetworkRules(scope, vault.name, rules)
   else await forgetAllowedAddresses(scope, vault.name, () => true)
+}
+
+/** Forgets the reminders whose rule someone else has removed from `rules`, or whose write never arrived. */
+export function forgetMissingAddresses(scope: AccountScope, vaultName: string, rules: NetworkRules): Promise<void> {
+  const cutoffTime = scope.services.clock.getTime() - MAX_WRITE_DURATION_MS
+  return forgetAllowedAddresses(
+    scope,
+    vaultName,
+    ({ address, addedAt }) => addedAt < cutoffTime && !rules.ipRules.includes(toCidr(address))
+  )
 }

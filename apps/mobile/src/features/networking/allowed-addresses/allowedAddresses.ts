@@ -1,4 +1,5 @@
 import { createPersistedStore, memoizeByOwner, type PersistedStore } from '@keystow/core'
+import { useEffect, useEffectEvent } from 'react'
 import { z } from 'zod'
 import { useStore } from 'zustand'
 import type { AccountScope } from '../../../stores/accountScope'
@@ -28,6 +29,16 @@ export function useAllowedAddresses(): AllowedAddress[] {
   return useStore(getAllowedAddressStore(useScope()).store)
 }
 
+/** On a tablet, the reminder in the list pane can remove a rule beside a screen that shows the rules. */
+export function useOnAddressForgotten(onForgotten: () => unknown): void {
+  const { store } = getAllowedAddressStore(useScope())
+  const handleForgotten = useEffectEvent(onForgotten)
+  useEffect(
+    () => store.subscribe((entries, previousEntries) => entries.length < previousEntries.length && handleForgotten()),
+    [store]
+  )
+}
+
 export function rememberAllowedAddress(scope: AccountScope, entry: AllowedAddress): Promise<void> {
   return getAllowedAddressStore(scope).update((entries) => [
     ...entries.filter(({ vault, address }) => vault.name !== entry.vault.name || address !== entry.address),
@@ -38,9 +49,9 @@ export function rememberAllowedAddress(scope: AccountScope, entry: AllowedAddres
 export function forgetAllowedAddresses(
   scope: AccountScope,
   vaultName: string,
-  isRemoved: (address: string) => boolean
+  isRemoved: (entry: AllowedAddress) => boolean
 ): Promise<void> {
   return getAllowedAddressStore(scope).update((entries) =>
-    entries.filter(({ vault, address }) => vault.name !== vaultName || !isRemoved(address))
+    entries.filter((entry) => entry.vault.name !== vaultName || !isRemoved(entry))
   )
 }
