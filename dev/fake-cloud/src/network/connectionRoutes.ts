@@ -44,6 +44,10 @@ export const connectionRoutes: ManagementRoute[] = [
     const { state, body } = context
     const { id, properties } = getSettledConnection(context)
     const { privateLinkServiceConnectionState } = body.properties
+    const isRejected = properties.privateLinkServiceConnectionState.status === 'Rejected'
+    if (isRejected && privateLinkServiceConnectionState.status === 'Approved') {
+      throw new FakeHttpError(400, 'BadRequest', 'A rejected connection cannot be approved.')
+    }
     const connection = getNetworkState(state).connections.set({
       id,
       properties: { ...properties, privateLinkServiceConnectionState },

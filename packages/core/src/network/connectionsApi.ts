@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { AzureClient, RequestOptions } from '../http/azureClient'
 import { pollUntil } from '../http/polling'
 import { API_VERSIONS } from '../http/requests'
-import { isVaultError, VaultError } from '../http/VaultError'
+import { rethrowAsUnconfirmed, VaultError } from '../http/VaultError'
 import { createResourceClient } from './resourceClient'
 import { getChildReference, getResourceName, type ResourceReference } from './resourceId'
 
@@ -98,9 +98,7 @@ export function createConnectionsApi(client: AzureClient): ConnectionsApi {
       const body = { properties: { privateLinkServiceConnectionState: decision } }
       await client.send(resources.buildRequest('PUT', reference, { body }))
       // The response is a 200 with the state `Updating`, so the connection itself is polled.
-      const connection = await waitUntilSettled(reference).catch((error: unknown) => {
-        throw isVaultError(error) ? new VaultError(error.kind, { ...error.details, isOutcomeUnknown: true }) : error
-      })
+      const connection = await waitUntilSettled(reference).catch(rethrowAsUnconfirmed)
       if (connection.status !== decision.status) throw new VaultError('operationFailed')
       return connection
     },

@@ -11,23 +11,34 @@ const findResource = (cloud, table, idSuffix) =>
     .find(({ id }) => id.endsWith(idSuffix))
 
 describe('private endpoints', () => {
-  test.each([
-    ['Approve', 'Approved'],
-    ['Reject', 'Rejected'],
-  ])('%s saves the status %s with the reason', async (buttonLabel, status) => {
+  async function openPendingConnection() {
     const { cloud } = await renderApp({ url: '/vaults/kv-data-prod?tab=networking' })
     await pressRow('pep-analytics-prod')
     await typeText('Reason', 'Change 4711')
+    return cloud
+  }
 
-    await press(buttonLabel)
+  const getConnectionState = (cloud) =>
+    findResource(cloud, 'connections', 'pep-analytics-prod').properties.privateLinkServiceConnectionState
 
-    await screen.findByText(`${status} pep-analytics-prod`)
-    expect(
-      findResource(cloud, 'connections', 'pep-analytics-prod').properties.privateLinkServiceConnectionState
-    ).toEqual({
-      status,
-      description: 'Change 4711',
-    })
+  test('an approval is saved with its reason', async () => {
+    const cloud = await openPendingConnection()
+
+    await press('Approve')
+
+    await screen.findByText('Approved pep-analytics-prod')
+    expect(getConnectionState(cloud)).toEqual({ status: 'Approved', description: 'Change 4711' })
+  })
+
+  test('a rejection is saved with its reason after a warning that it is final', async () => {
+    const cloud = await openPendingConnection()
+
+    await press('Reject')
+    await screen.findByText("A rejected connection can't be approved later.")
+    await press('Reject')
+
+    await screen.findByText('Rejected pep-analytics-prod')
+    expect(getConnectionState(cloud)).toEqual({ status: 'Rejected', description: 'Change 4711' })
   })
 
   test('creation with DNS continues after a failed stage', async () => {
@@ -113,6 +124,19 @@ describe('private DNS', () => {
     await press('Replace their version')
 
     expect(await screen.findByText('10.0.1.26')).toBeOnTheScreen()
+  })
+
+  test("a stale deletion shows the colleague's version in the form", async () => {
+    const { cloud } = await openInternalZone()
+    await pressRow('10.0.1.25')
+    await press('Delete record set')
+    const zone = findResource(cloud, 'zones', 'internal.example.com')
+    storeRecordSet(cloud.state, zone, 'A', 'mail', { ttl: 3600, aRecords: [{ ipv4Address: '10.0.1.99' }] })
+
+    await press('Delete')
+
+    await screen.findByText(/^Nothing was deleted/)
+    expect(screen.getByLabelText('IPv4 address')).toHaveDisplayValue('10.0.1.99')
   })
 
   test('a new zone is linked with auto-registration', async () => {

@@ -4,7 +4,10 @@ import { t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
 import { ChangeList, type ChangeRow } from '../components/ChangeList'
 
+export type WriteOperation = 'save' | 'delete'
+
 export interface RecordSetConflict {
+  operation: WriteOperation
   /** What the user's write expected in Azure. Null for a new record set. */
   expected: RecordSet | null
   /** Null when the record set has been deleted. */
@@ -12,12 +15,22 @@ export interface RecordSetConflict {
 }
 
 export function ConflictNotice({
-  conflict: { expected, current },
+  conflict: { operation, expected, current },
   onUseCurrent,
 }: {
   conflict: RecordSetConflict
   onUseCurrent(current: RecordSet): void
 }): ReactNode {
+  if (operation === 'delete') {
+    return (
+      <MessageBox
+        isAlert
+        tone="warning"
+        title={t`Someone else changed this record set`}
+        message={t`Nothing was deleted. Check their change before you delete it.`}
+      />
+    )
+  }
   if (!current) {
     return (
       <MessageBox
@@ -45,8 +58,9 @@ export function ConflictDetails({ conflict: { expected, current } }: { conflict:
   const { ttl } = current
   const previousTtl = expected?.ttl
   const ttlDetail = previousTtl === undefined ? t`${ttl} seconds` : t`From ${previousTtl} to ${ttl} seconds`
+  const addedTitle = expected ? t`Record added` : t`Record`
   const changes = [
-    ...addedRecords.map((detail): ChangeRow => ({ type: 'added', title: t`Record added`, detail })),
+    ...addedRecords.map((detail): ChangeRow => ({ type: 'added', title: addedTitle, detail })),
     ...removedRecords.map((detail): ChangeRow => ({ type: 'removed', title: t`Record removed`, detail })),
     ...(isTtlChanged ? [{ type: 'edited', title: t`TTL`, detail: ttlDetail } as const] : []),
   ]

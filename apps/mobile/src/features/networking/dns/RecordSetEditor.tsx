@@ -23,12 +23,10 @@ import { FormScreen } from '../../../components/navigation/FormScreen'
 import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard'
 import { useIsOffline, useScope } from '../../../stores/useScope'
 import { RecordFields } from './RecordFields'
-import { ConflictDetails, ConflictNotice, type RecordSetConflict } from './RecordSetConflict'
+import { ConflictDetails, ConflictNotice, type RecordSetConflict, type WriteOperation } from './RecordSetConflict'
 import { validateRecordSetContent, validateRecordSetName } from './recordSetForm'
 import { publishRecordSet } from './useRecordSets'
 import type { ZoneReference } from './useRouteZone'
-
-type WriteOperation = 'save' | 'delete'
 
 const NEW_DRAFT: RecordSetDraft = { type: 'A', name: '', ttl: '3600', records: [{}] }
 const TYPE_OPTIONS = RECORD_TYPES.filter((type) => type !== 'SOA').map((value) => ({ value, label: value }))
@@ -88,7 +86,9 @@ export function RecordSetEditor({ zone, recordSet }: { zone: ZoneReference; reco
     publishRecordSet(scope, zone, key, current)
     if (isConflict) {
       setBase(current)
-      setConflict({ expected, current })
+      setConflict({ operation, expected, current })
+      // The form's values are stale, and a save would undo the other change with them.
+      if (operation === 'delete' && current) form.resetForm({ values: toRecordSetDraft(current) })
       return
     }
     showToast({ message: current ? t`Saved ${name}` : t`Deleted ${name}` })
@@ -127,7 +127,7 @@ export function RecordSetEditor({ zone, recordSet }: { zone: ZoneReference; reco
           />
         )
       }
-      submitLabel={shownConflict?.current ? t`Replace their version` : t`Save`}
+      submitLabel={shownConflict?.operation === 'save' && shownConflict.current ? t`Replace their version` : t`Save`}
       save={write}
       notice={shownConflict ? <ConflictNotice conflict={shownConflict} onUseCurrent={adoptVersion} /> : deletionNotice}
       onSubmit={form.submitForm}

@@ -1,11 +1,6 @@
 import { encodePath, type Vault } from '@keystow/core'
-import {
-  type ConnectionDecision,
-  type EndpointConnection,
-  getChildReference,
-  getResourceGroupAddress,
-} from '@keystow/core/network'
-import { IconButton, InfoRow, RowGroup, TextField, useConfirm, useToast } from '@keystow/ui'
+import { type ConnectionDecision, type EndpointConnection, getChildReference } from '@keystow/core/network'
+import { IconButton, MessageBox, TextField, useConfirm, useToast } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import { useLocalSearchParams } from 'expo-router'
 import TrashIcon from 'lucide-react-native/icons/trash'
@@ -17,8 +12,8 @@ import { WriteButton } from '../../../components/navigation/FormScreen'
 import { Screen } from '../../../components/navigation/Screen'
 import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard'
 import { useIsOffline, useScope } from '../../../stores/useScope'
-import { useTenantSubscriptions } from '../useTenantSubscriptions'
-import { ConnectionStatusBadge, getEndpointName } from './ConnectionRow'
+import { ConnectionDetails } from './ConnectionDetails'
+import { getEndpointName } from './ConnectionRow'
 import { EndpointDnsSection } from './EndpointDnsSection'
 
 /** Azure limits a request's message to this length, so the answer keeps to it too. */
@@ -26,38 +21,7 @@ const MAX_REASON_LENGTH = 140
 
 type ConnectionChange = ConnectionDecision['status'] | 'Removed'
 
-interface ConnectionProps {
-  vault: Vault
-  connection: EndpointConnection
-}
-
-function ConnectionDetails({ vault, connection }: ConnectionProps): ReactNode {
-  const { getSubscriptionName } = useTenantSubscriptions(vault)
-  const { endpointId, tenantId, status, description } = connection
-  const group = endpointId ? getResourceGroupAddress({ id: endpointId, tenantId }) : null
-  const subscriptionName = group && getSubscriptionName(group.subscriptionId)
-  return (
-    <RowGroup>
-      <InfoRow label={t`Status`}>
-        <ConnectionStatusBadge status={status} />
-      </InfoRow>
-      {description !== '' && (
-        <InfoRow label={status === 'Pending' ? t`Request` : t`Reason given`}>{description}</InfoRow>
-      )}
-      {group && (
-        <InfoRow
-          label={subscriptionName ? t`Subscription` : t`Subscription (not one of yours)`}
-          isMonospace={!subscriptionName}
-        >
-          {subscriptionName ?? group.subscriptionId}
-        </InfoRow>
-      )}
-      {group && <InfoRow label={t`Resource group`}>{group.resourceGroup}</InfoRow>}
-    </RowGroup>
-  )
-}
-
-function ConnectionEditor({ vault, connection }: ConnectionProps): ReactNode {
+function ConnectionEditor({ vault, connection }: { vault: Vault; connection: EndpointConnection }): ReactNode {
   const { api } = useScope()
   const isOffline = useIsOffline()
   const confirm = useConfirm()
@@ -68,7 +32,7 @@ function ConnectionEditor({ vault, connection }: ConnectionProps): ReactNode {
   const name = getEndpointName(connection)
   const vaultName = vault.name
   const description = reason.trim()
-  const canApprove = connection.status === 'Pending' || connection.status === 'Rejected'
+  const canApprove = connection.status === 'Pending'
   const canReject = connection.status === 'Pending' || connection.status === 'Approved'
 
   const save = useAction(async (change: ConnectionChange) => {
@@ -81,15 +45,19 @@ function ConnectionEditor({ vault, connection }: ConnectionProps): ReactNode {
   })
 
   async function rejectConnection(): Promise<void> {
-    if (description === '') return setLastChange('Rejected')
-    const isConfirmed =
-      connection.status === 'Pending' ||
-      (await confirm({
-        title: t`Reject ${name}?`,
-        message: t`Apps that reach ${vaultName} through this endpoint will stop working.`,
-        confirmLabel: t`Reject`,
-        isDestructive: true,
-      }))
+    if (description === '') {
+      setLastChange('Rejected')
+      // The field may be scrolled out of view.
+      return showToast({ message: t`Enter a reason first`, isError: true })
+    }
+    const isConfirmed = await confirm({
+      title: t`Reject ${name}?`,
+      message: canApprove
+        ? t`A rejected connection can't be approved later.`
+        : t`Apps that reach ${vaultName} through this endpoint will stop working. It can't be approved again.`,
+      confirmLabel: t`Reject`,
+      isDestructive: true,
+    })
     if (isConfirmed) await save.run('Rejected')
   }
 
@@ -144,6 +112,14 @@ function ConnectionEditor({ vault, connection }: ConnectionProps): ReactNode {
     >
       <ConnectionDetails vault={vault} connection={connection} />
       {connection.status === 'Approved' && <EndpointDnsSection vault={vault} connection={connection} />}
+      {(connection.status === 'Rejected' || connection.status === 'Disconnected') && (
+        <MessageBox
+          tone="neutral"
+          title={t`This connection can't be used again`}
+          message={t`Remove it. If its owner needs access, they must create a new endpoint.`}
+          action={isOffline || save.isPending ? undefined : { label: t`Remove`, onPress: removeConnection }}
+        />
+      )}
       {buttons.length > 0 && (
         <TextField
           label={canApprove ? t`Reason` : t`Reason to reject`}
