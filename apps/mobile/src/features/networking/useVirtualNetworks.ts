@@ -11,6 +11,7 @@ export interface LabeledNetwork extends VirtualNetwork {
 }
 
 export interface LabeledSubnet extends Subnet {
+  /** Starts with the subnet's own name, because a long label is truncated at its end. */
   label: string
   network: LabeledNetwork
 }
@@ -42,7 +43,7 @@ export function useVirtualNetworks(vault: Vault): Request<VirtualNetworks> {
     )
     const networks = labelNetworks(entries)
     const subnets = networks.flatMap((network) =>
-      network.subnets.map((subnet) => ({ ...subnet, network, label: `${network.label} / ${subnet.name}` }))
+      network.subnets.map((subnet) => ({ ...subnet, network, label: joinDetails(subnet.name, network.label) }))
     )
     return { networks, subnets }
   })

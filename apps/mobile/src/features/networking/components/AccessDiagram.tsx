@@ -10,7 +10,8 @@ export interface AccessSource {
   icon: IconComponent
   /** A word or two, such as "2 rules". */
   status: string
-  isAllowed: boolean
+  /** `neutral` for a source that is blocked, `warning` for the whole internet. */
+  tone: 'success' | 'warning' | 'neutral'
 }
 
 /** Draws a line from each source of traffic to the vault. It is decorative: a sentence beside it says the same. */
@@ -18,7 +19,8 @@ export function AccessDiagram({ sources }: { sources: readonly AccessSource[] })
   const colors = useColors()
   const [width, setWidth] = useState(0)
 
-  function renderLine({ label, isAllowed }: AccessSource, index: number): ReactNode {
+  function renderLine({ label, tone }: AccessSource, index: number): ReactNode {
+    const isAllowed = tone !== 'neutral'
     const startX = (width * (index + 0.5)) / sources.length
     const endX = width / 2 + (index - (sources.length - 1) / 2) * 7
     const middleY = LINE_AREA_HEIGHT / 2
@@ -27,7 +29,7 @@ export function AccessDiagram({ sources }: { sources: readonly AccessSource[] })
         key={label}
         d={`M${startX} 2 C${startX} ${middleY + 8} ${endX} ${middleY - 8} ${endX} ${LINE_AREA_HEIGHT}`}
         fill="none"
-        stroke={isAllowed ? colors.success : colors.outline}
+        stroke={isAllowed ? colors[tone] : colors.outline}
         strokeWidth={isAllowed ? 2 : 1.5}
         strokeDasharray={isAllowed ? undefined : '1 6'}
         strokeLinecap="round"
@@ -38,9 +40,9 @@ export function AccessDiagram({ sources }: { sources: readonly AccessSource[] })
   return (
     <YStack aria-hidden items="center" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <XStack w="100%" items="flex-start" pb="1">
-        {sources.map(({ label, icon, status, isAllowed }) => (
+        {sources.map(({ label, icon, status, tone }) => (
           <YStack key={label} flex={1} items="center" gap="0.5">
-            <IconTile icon={icon} tone={isAllowed ? 'success' : 'neutral'} />
+            <IconTile icon={icon} tone={tone} />
             <Text variant="badge" align="center">
               {label}
             </Text>

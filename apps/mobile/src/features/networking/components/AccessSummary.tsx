@@ -43,26 +43,26 @@ function listSources({ rules, approvedEndpointCount }: AccessSummaryProps): Acce
   const { ipRuleCount, subnetCount } = countEffectiveRules(rules)
   const allowsServices = isOpen || rules.allowsTrustedServices
 
-  function getRuleStatus(ruleCount: number): Pick<AccessSource, 'status' | 'isAllowed'> {
-    if (isOpen) return { status: t`All`, isAllowed: true }
-    if (ruleCount === 0) return { status: t`Blocked`, isAllowed: false }
-    return { status: plural(ruleCount, { one: '# rule', other: '# rules' }), isAllowed: true }
+  function getRuleStatus(ruleCount: number): Pick<AccessSource, 'status' | 'tone'> {
+    if (isOpen) return { status: t`All`, tone: 'success' }
+    if (ruleCount === 0) return { status: t`Blocked`, tone: 'neutral' }
+    return { status: plural(ruleCount, { one: '# rule', other: '# rules' }), tone: 'success' }
   }
 
   return [
-    { label: t`Internet`, icon: GlobeIcon, ...getRuleStatus(ipRuleCount) },
+    { label: t`Internet`, icon: GlobeIcon, ...getRuleStatus(ipRuleCount), ...(isOpen && { tone: 'warning' }) },
     { label: t`Subnets`, icon: NetworkIcon, ...getRuleStatus(subnetCount) },
     {
       label: t`Endpoints`,
       icon: PlugIcon,
       status: approvedEndpointCount > 0 ? t`${approvedEndpointCount} active` : t`None`,
-      isAllowed: approvedEndpointCount > 0,
+      tone: approvedEndpointCount > 0 ? 'success' : 'neutral',
     },
     {
       label: t`Services`,
       icon: CloudIcon,
       status: allowsServices ? t`Allowed` : t`Blocked`,
-      isAllowed: allowsServices,
+      tone: allowsServices ? 'success' : 'neutral',
     },
   ]
 }

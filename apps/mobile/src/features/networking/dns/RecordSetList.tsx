@@ -65,7 +65,7 @@ export function RecordSetList({ request, onOpen }: RecordSetListProps): ReactNod
     <YStack gap="1.5">
       <YStack px={PAGE_MARGIN} gap="3">
         {request.error && <ErrorNotice tone="warning" error={request.error} onRetry={request.reload} />}
-        <SearchField label={t`Filter by name or value`} value={queryText} onChangeText={setQueryText} />
+        <SearchField label={t`Filter record sets`} value={queryText} onChangeText={setQueryText} />
       </YStack>
       <ScrollView
         horizontal
@@ -86,7 +86,7 @@ export function RecordSetList({ request, onOpen }: RecordSetListProps): ReactNod
       renderRow={({ recordSet }) => <RecordSetRow recordSet={recordSet} onPress={() => onOpen(recordSet)} />}
       emptyState={
         request.data && !request.isLoading ? (
-          <StateView icon={SearchXIcon} title={t`Nothing matches`} message={t`Try another name or filter.`} />
+          <StateView icon={SearchXIcon} title={t`Nothing matches`} message={t`Try another name, value or type.`} />
         ) : (
           <RequestFallback request={request} />
         )

@@ -17,7 +17,7 @@ export function AccessSettings({ rules, onChange }: AccessSettingsProps): ReactN
       <RowGroup>
         <SwitchRow
           label={t`Public access`}
-          description={t`When off, private endpoints work and the rules don't.`}
+          description={t`When off, IP rules and subnets don't apply. Private endpoints still work.`}
           value={rules.isPublicAccessEnabled}
           onChange={(isPublicAccessEnabled) => onChange({ isPublicAccessEnabled })}
         />

@@ -47,7 +47,7 @@ export function IpRuleList({
     <YStack px={PAGE_MARGIN} gap="3" pb="3">
       <InactiveRulesNotice rules={rules} />
       {listedRules.length > 0 && (
-        <SearchField label={t`Find an address or range`} value={queryText} onChangeText={setQueryText} />
+        <SearchField label={t`Find an address`} value={queryText} onChangeText={setQueryText} />
       )}
       <Button
         variant="secondary"

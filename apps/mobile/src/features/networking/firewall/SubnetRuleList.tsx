@@ -102,7 +102,7 @@ export function SubnetRuleList({
         label: subnet.label,
         description: joinDetails(
           ...subnet.addressPrefixes,
-          !subnet.hasVaultServiceEndpoint && t`No Key Vault service endpoint`
+          !subnet.hasVaultServiceEndpoint && t`Needs the service endpoint`
         ),
       })
     )
