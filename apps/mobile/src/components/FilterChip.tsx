@@ -1,4 +1,4 @@
-import { Icon, MIN_TOUCH_SIZE, type Option, RadioRows, Sheet, Text, Touchable, XStack } from '@keystow/ui'
+import { chipTargetStyle, Icon, type Option, RadioRows, Sheet, Text, Touchable, XStack } from '@keystow/ui'
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down'
 import { type ReactNode, useState } from 'react'
 
@@ -25,11 +25,7 @@ export function FilterChip<Value>({ label, options, value, onChange }: FilterChi
 
   return (
     <>
-      <Touchable
-        aria-label={`${label}: ${selectedLabel}`}
-        onPress={() => setIsOpen(true)}
-        style={{ minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' }}
-      >
+      <Touchable aria-label={`${label}: ${selectedLabel}`} onPress={() => setIsOpen(true)} style={chipTargetStyle}>
         <XStack
           gap="1"
           pl="3.5"

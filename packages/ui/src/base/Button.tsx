@@ -22,6 +22,7 @@ export interface ButtonProps {
   onPress(): unknown
   variant?: keyof typeof VARIANTS
   icon?: IconComponent
+  /** Lower, and never in the card colour, so that it stands out inside a card. */
   isCompact?: boolean
   isDisabled?: boolean
   /** Shows a spinner and ignores presses. */
@@ -55,7 +56,7 @@ export function Button({
         rounded="control"
         borderWidth={1}
         borderColor={border}
-        backgroundColor={background}
+        backgroundColor={isCompact && background === 'card' ? 'background' : background}
       >
         {isLoading ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} />}
         <Text variant="button" color={color} align="center">

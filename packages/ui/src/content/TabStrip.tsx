@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { ScrollView } from 'react-native'
 import { Divider, XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
@@ -20,9 +20,23 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
   const [width, setWidth] = useState(0)
   const isLargeText = useIsLargeText()
   const isCompact = tabs.length > 3 && width < tabs.length * SPACIOUS_TAB_WIDTH
+  const scrollRef = useRef<ScrollView>(null)
+  const [centerByTab, setCenterByTab] = useState<Partial<Record<Value, number>>>({})
+  const selectedCenter = centerByTab[value] ?? 0
+
+  // With large text the strip is wider than the screen, and a link can open a tab that lies outside it.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(selectedCenter - width / 2, 0), animated: false })
+  }, [selectedCenter, width])
+
   return (
     <YStack onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <XStack
           role="tablist"
           grow={1}
@@ -36,6 +50,9 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
               aria-selected={tab.value === value}
               feedback="fade"
               onPress={() => onChange(tab.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setCenterByTab((centers) => ({ ...centers, [tab.value]: layout.x + layout.width / 2 }))
+              }
             >
               <XStack
                 minH={MIN_TOUCH_SIZE}

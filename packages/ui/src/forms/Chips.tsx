@@ -5,6 +5,15 @@ import { Touchable } from '../base/Touchable'
 import { MIN_TOUCH_SIZE } from '../theme/tamaguiConfig'
 import type { Option } from './Option'
 
+/** The padding separates wrapped chips once large text has outgrown the minimum height. */
+export const chipTargetStyle = {
+  minHeight: MIN_TOUCH_SIZE,
+  minWidth: MIN_TOUCH_SIZE,
+  maxWidth: '100%',
+  paddingVertical: 4,
+  justifyContent: 'center',
+} as const
+
 interface ChipProps {
   label: string
   role?: 'button' | 'radio' | 'checkbox'
@@ -20,7 +29,7 @@ export function Chip({ label, role = 'button', isSelected = false, isDisabled, o
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={{ minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' }}
+      style={chipTargetStyle}
     >
       <XStack
         px="3.5"
