@@ -13,12 +13,13 @@ function findChromium() {
 }
 
 const PHONE = { width: 390, height: 844 }
+const TABLET = { width: 1180, height: 820 }
 
 const SCREENSHOT_VIEWPORTS = {
   phone: PHONE,
   'small-phone': { width: 360, height: 740 },
   'tablet-portrait': { width: 820, height: 1180 },
-  'tablet-landscape': { width: 1180, height: 820 },
+  'tablet-landscape': TABLET,
 }
 
 const screenshotProjects = Object.entries(SCREENSHOT_VIEWPORTS).flatMap(([name, viewport]) =>
@@ -45,6 +46,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: './jobs', use: { viewport: PHONE } },
+    { name: 'e2e-tablet', testDir: './jobs', use: { viewport: TABLET } },
     // Visits every screen and state like the screenshot projects, and runs axe in place of the capture.
     { name: 'accessibility', testDir: './screens', use: { viewport: PHONE } },
     ...screenshotProjects,

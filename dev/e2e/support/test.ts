@@ -4,23 +4,11 @@ import path from 'node:path'
 import AxeBuilder from '@axe-core/playwright'
 import { test as base, expect } from '@playwright/test'
 import sirv from 'sirv'
+import { findOverflowingText, findSmallTargets, resetUnscrollableBoxes } from './layoutChecks'
 
 const ROOT_DIRECTORY = path.join(__dirname, '../../..')
 /** Longer than a sheet's or a toast's entrance and a few of the fake cloud's round trips. */
 const SETTLE_TIME_MS = 500
-
-function findSmallTargets(page) {
-  const controls = page.locator(
-    'button, input, select, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]'
-  )
-  return controls
-    .filter({ visible: true })
-    .evaluateAll((elements) =>
-      elements
-        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-        .map((element) => `target under 44 points: ${element.ariaLabel ?? element.textContent}`)
-    )
-}
 
 function createAppDriver(page, origin, projectName) {
   /** The fake cloud's state does not survive this page load. */
@@ -71,6 +59,8 @@ function createAppDriver(page, origin, projectName) {
     /** Saves `screenshots/{viewport}-{theme}/{name}.png`. In the accessibility project, runs axe and measures the targets instead. */
     async capture(name) {
       await page.waitForTimeout(SETTLE_TIME_MS)
+      await resetUnscrollableBoxes(page)
+      expect.soft(await findOverflowingText(page), name).toEqual([])
       if (projectName.startsWith('screenshots-')) {
         await page.screenshot({ path: path.join(ROOT_DIRECTORY, projectName.replace('-', '/'), `${name}.png`) })
         return
