@@ -33,7 +33,7 @@ test('12. the Deleted tab of a purge-protected vault has Purge disabled', async 
   await press('Deleted', 'tab')
 
   const row = within(await screen.findByLabelText('old-gateway-api-key'))
-  expect(row.getByRole('button', { name: 'Purge' })).toBeDisabled()
+  expect(row.getByRole('button', { name: 'Purge old-gateway-api-key' })).toBeDisabled()
   expect(row.getByText('Purge protection keeps it until that date.')).toBeOnTheScreen()
-  expect(row.getByRole('button', { name: 'Recover' })).toBeEnabled()
+  expect(row.getByRole('button', { name: 'Recover old-gateway-api-key' })).toBeEnabled()
 })

@@ -1,11 +1,7 @@
 import { findItem, getVault, isWriteRequest, ROLE_IDS } from '@keystow/fake-cloud'
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { advanceTime, press, pressRow, typeText } from '../../../tests/support/interactions'
 import { createTestEnvironment, renderApp } from '../../../tests/support/renderApp'
-
-async function pressInRow(rowName, buttonName) {
-  await fireEvent.press(within(await screen.findByLabelText(rowName)).getByRole('button', { name: buttonName }))
-}
 
 function createEnvironmentWithoutDataRoles() {
   const environment = createTestEnvironment()
@@ -18,7 +14,7 @@ describe('Deleted', () => {
   test('a recovered secret shows progress and then moves to the Secrets tab', async () => {
     await renderApp({ url: '/vaults/kv-payments-dev?tab=deleted' })
 
-    await pressInRow('load-test-token', 'Recover')
+    await press('Recover load-test-token')
 
     expect(screen.getByText('Recovering…')).toBeOnTheScreen()
     await screen.findByText('Recovered load-test-token')
@@ -31,7 +27,7 @@ describe('Deleted', () => {
   test('Purge acts only after the name is typed', async () => {
     const { cloud } = await renderApp({ url: '/vaults/kv-payments-dev?tab=deleted' })
     const secret = findItem(getVault(cloud.state, 'kv-payments-dev'), 'secret', 'load-test-token')
-    await pressInRow('load-test-token', 'Purge')
+    await press('Purge load-test-token')
     await press('Purge')
     expect(secret.status).toBe('deleted')
 
@@ -58,7 +54,7 @@ describe('Deleted', () => {
   test('a vault is recovered after a warning about its role assignments', async () => {
     await renderApp({ url: '/deleted-vaults' })
 
-    await pressInRow('kv-prototype-dev', 'Recover')
+    await press('Recover kv-prototype-dev')
     expect(screen.getByText(/but not its role assignments/)).toBeOnTheScreen()
     await press('Recover')
 

@@ -15,6 +15,10 @@ import { ITEM_APPEARANCE } from '../../../components/items/itemAppearance'
 import { WriteButton } from '../../../components/navigation/FormScreen'
 import type { DeletionActions } from '../useDeletionActions'
 
+/** The buttons sit beside the text where the row has room for both, and below it otherwise. */
+const MIN_TEXT_WIDTH = 320
+const BUTTONS_WIDTH = 300
+
 function getSubtitle(entry: DeletedEntry, now: number): string {
   const age = entry.deletedAt !== null && formatAge(entry.deletedAt, now)
   return joinDetails(age && t`Deleted ${age}`, entry.kind === 'vault' && formatRegion(entry.location))
@@ -32,6 +36,31 @@ function RunningStatus({ message }: { message: string }): ReactNode {
   )
 }
 
+function ActionButtons({ entry, actions }: { entry: DeletedEntry; actions: DeletionActions }): ReactNode {
+  const { name } = entry
+  return (
+    <ButtonRow>
+      <WriteButton
+        isCompact
+        variant="danger"
+        icon={TrashIcon}
+        label={t`Purge`}
+        description={t`Purge ${name}`}
+        isDisabled={!entry.isPurgeable}
+        onPress={() => actions.purge(entry)}
+      />
+      <WriteButton
+        isCompact
+        variant="secondary"
+        icon={UndoIcon}
+        label={t`Recover`}
+        description={t`Recover ${name}`}
+        onPress={() => actions.recover(entry)}
+      />
+    </ButtonRow>
+  )
+}
+
 export function DeletedEntryRow({
   row: { entry, progress },
   actions,
@@ -44,42 +73,33 @@ export function DeletedEntryRow({
   const purgeDate = entry.scheduledPurgeAt !== null && formatDate(entry.scheduledPurgeAt)
 
   return (
-    <YStack role="group" aria-label={entry.name}>
-      <ListRow {...appearance} title={entry.name} subtitle={getSubtitle(entry, now)}>
-        {purgeDate && <Text variant="caption">{t`Will be purged on ${purgeDate}`}</Text>}
-      </ListRow>
-      <YStack px="3.5" pb="3.5" gap="2">
-        {progress.status === 'failed' && (
+    <YStack role="group" aria-label={entry.name} pb="1.5">
+      <XStack flexWrap="wrap">
+        {/* Takes nearly all of the spare width of a line that it shares with the buttons. */}
+        <YStack grow={1000} shrink={1} flexBasis={MIN_TEXT_WIDTH} minW={0} mb={-6}>
+          <ListRow {...appearance} title={entry.name} subtitle={getSubtitle(entry, now)}>
+            {purgeDate && <Text variant="caption">{t`Will be purged on ${purgeDate}`}</Text>}
+          </ListRow>
+        </YStack>
+        <YStack grow={1} shrink={1} flexBasis={BUTTONS_WIDTH} px="3.5" py="2">
+          {progress.status === 'running' ? (
+            <RunningStatus message={progress.action === 'purge' ? t`Purging…` : t`Recovering…`} />
+          ) : (
+            <ActionButtons entry={entry} actions={actions} />
+          )}
+        </YStack>
+      </XStack>
+      {!entry.isPurgeable && (
+        <XStack px="3.5" pb="2" gap="1.5">
+          <Icon icon={ShieldCheckIcon} size={16} color="secondary" />
+          <Text variant="caption">{t`Purge protection keeps it until that date.`}</Text>
+        </XStack>
+      )}
+      {progress.status === 'failed' && (
+        <YStack px="3.5" pb="2">
           <ErrorNotice error={progress.error} onRetry={() => actions[progress.action](entry)} />
-        )}
-        {progress.status === 'running' ? (
-          <RunningStatus message={progress.action === 'purge' ? t`Purging…` : t`Recovering…`} />
-        ) : (
-          <ButtonRow>
-            <WriteButton
-              isCompact
-              variant="danger"
-              icon={TrashIcon}
-              label={t`Purge`}
-              isDisabled={!entry.isPurgeable}
-              onPress={() => actions.purge(entry)}
-            />
-            <WriteButton
-              isCompact
-              variant="secondary"
-              icon={UndoIcon}
-              label={t`Recover`}
-              onPress={() => actions.recover(entry)}
-            />
-          </ButtonRow>
-        )}
-        {!entry.isPurgeable && (
-          <XStack gap="1.5">
-            <Icon icon={ShieldCheckIcon} size={16} color="secondary" />
-            <Text variant="caption">{t`Purge protection keeps it until that date.`}</Text>
-          </XStack>
-        )}
-      </YStack>
+        </YStack>
+      )}
     </YStack>
   )
 }
