@@ -36,7 +36,14 @@ export function BackupScreen({ vault }: { vault: KnownVault }): ReactNode {
     onSubmit: (values) => create.run(values.isWholeVault ? WHOLE_VAULT_TARGETS : values.items, getPassphrase(values)),
   })
   const hasUnsavedFile = output !== null && output.entries.length > 0 && !output.isShared
-  useDiscardGuard(output ? hasUnsavedFile : form.dirty)
+  const unsavedFileTexts = {
+    title: t`Leave without saving the backup?`,
+    message: t`Keystow keeps no copy, so you would have to make it again.`,
+    confirmLabel: t`Leave`,
+    cancelLabel: t`Stay`,
+  }
+  const isBackupAtRisk = create.isPending || hasUnsavedFile
+  useDiscardGuard(isBackupAtRisk || (!output && form.dirty), isBackupAtRisk ? unsavedFileTexts : undefined)
 
   if (create.isPending)
     return (

@@ -69,6 +69,7 @@ export function ItemSelection({ vault, value, onChange, onDone }: ItemSelectionP
     >
       <GroupedList
         groups={groups}
+        scrollResetKey={query}
         getRowKey={(item) => item.name}
         renderRow={renderRow}
         emptyState={renderEmptyState()}

@@ -33,6 +33,7 @@ import { ITEM_APPEARANCE } from '../../../components/items/itemAppearance'
 import { WriteButton } from '../../../components/navigation/FormScreen'
 import { goBack } from '../../../components/navigation/navigation'
 import { Screen } from '../../../components/navigation/Screen'
+import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard'
 import { useScope } from '../../../stores/useScope'
 import { useBatch } from '../useBatch'
 import { BatchProgressScreen } from './BatchProgressScreen'
@@ -117,6 +118,12 @@ export function RestorePreview({
   const restore = useAction(async () => {
     request.setData(await restoreItems(api, vault, plan, batch.start(restorableCount)))
     void inventory.syncVault(vaultName)
+  })
+  useDiscardGuard(restore.isPending, {
+    title: t`Stop the restore?`,
+    message: t`What is already restored stays. To add the rest later, restore the same file again.`,
+    confirmLabel: t`Stop`,
+    cancelLabel: t`Keep going`,
   })
   const heading = { title: t`Restore`, subtitle: t`Into ${vaultName}` }
   if (restore.isPending)
