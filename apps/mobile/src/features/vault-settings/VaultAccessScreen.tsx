@@ -50,25 +50,26 @@ export function VaultAccessScreen({ vault }: { vault: Vault }): ReactNode {
       footer={footer}
       accessory={!isGranted && <ActionNotice action={grant} />}
     >
-      <Text color="secondary">
-        {t`You will be able to read, change, delete and purge every secret, key and certificate in this vault. Azure records the change in its activity log.`}
-      </Text>
-      <RowGroup>
-        <InfoRow label={usesRoles ? t`Role` : t`Access policy`}>{getGrantLabel(permissionModel)}</InfoRow>
-        <InfoRow label={t`For`}>{account.username}</InfoRow>
-        <InfoRow label={t`Applies to`}>{t`This vault only`}</InfoRow>
-        <InfoRow label={t`Lasts`}>{t`Until removed in Azure`}</InfoRow>
-      </RowGroup>
-      {isGranted && (
+      {accessStatus === 'ready' && <MessageBox isAlert tone="success" title={t`You have access now`} />}
+      {isGranted && grant.error && <ErrorNotice error={grant.error} onRetry={grant.retry} />}
+      {isGranted ? (
         <StageList
           stages={[
             { title: actionLabel, status: 'done' },
             getAccessWaitStage(accessStatus ?? (grant.error ? 'failed' : 'running')),
           ]}
         />
+      ) : (
+        <Text color="secondary">
+          {t`You will be able to read, change, delete and purge every secret, key and certificate in this vault. Azure records the change in its activity log.`}
+        </Text>
       )}
-      {isGranted && grant.error && <ErrorNotice error={grant.error} onRetry={grant.retry} />}
-      {accessStatus === 'ready' && <MessageBox isAlert tone="success" title={t`You have access now`} />}
+      <RowGroup>
+        <InfoRow label={usesRoles ? t`Role` : t`Access policy`}>{getGrantLabel(permissionModel)}</InfoRow>
+        <InfoRow label={t`For`}>{account.username}</InfoRow>
+        <InfoRow label={t`Applies to`}>{t`This vault only`}</InfoRow>
+        <InfoRow label={t`Lasts`}>{t`Until removed in Azure`}</InfoRow>
+      </RowGroup>
     </Screen>
   )
 }

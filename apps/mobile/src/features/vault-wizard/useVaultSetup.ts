@@ -37,9 +37,13 @@ export function useVaultSetup(): VaultSetupControls {
     else showToast({ message: t`Couldn't create ${name}`, isError: true })
   }
 
-  const action = useAction((startedSetup: VaultSetup) => {
+  const action = useAction(async (startedSetup: VaultSetup) => {
     setSetup(startedSetup)
-    return startedSetup.run().finally(() => reportInToast(startedSetup))
+    await startedSetup.run().catch((error: unknown) => {
+      // Otherwise the action's general toast would replace the one below, which says how far the setup got.
+      if (isMountedRef.current) throw error
+    })
+    reportInToast(startedSetup)
   })
 
   return {

@@ -110,3 +110,14 @@ test('after a lost response, Try again finds the vault without a second PUT', as
   expect(await screen.findByRole('heading', { name: 'kv-billing is ready' })).toBeOnTheScreen()
   expect(requests.filter(isWriteRequest)).toHaveLength(1)
 })
+
+test('a creation that fails after the user has left names the vault in a toast', async () => {
+  const { cloud } = await openReviewStep()
+  cloud.faults.add({ type: 'timeout', matches: isWriteRequest })
+  await press('Create vault')
+  await press('Close')
+
+  await advanceTime(31_000)
+
+  expect(screen.getByText('kv-billing may or may not have been created')).toBeOnTheScreen()
+})

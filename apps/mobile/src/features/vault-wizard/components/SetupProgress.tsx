@@ -10,6 +10,7 @@ import {
   useAnnouncement,
   useIsWide,
   XStack,
+  YStack,
 } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
@@ -62,9 +63,14 @@ export function SetupProgress({
 
   return (
     <Page header={header} footer={footer}>
-      <StateView {...summary} />
-      {error && <ErrorNotice error={error} onRetry={needsOtherAnswers ? undefined : retry} />}
-      <StageList stages={getSetupStages(state, hasFailed)} />
+      <YStack grow={1} justify="center" gap="4">
+        {/* Without its wrapper the summary grows, which pushes the stages to the bottom of a tablet. */}
+        <YStack>
+          <StateView {...summary} />
+        </YStack>
+        {error && <ErrorNotice error={error} onRetry={needsOtherAnswers ? undefined : retry} />}
+        <StageList stages={getSetupStages(state, hasFailed)} />
+      </YStack>
     </Page>
   )
 }
