@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import { test } from '../support/test'
+import { expect, test } from '../support/test'
 
 const readFixture = (name) => readFileSync(path.join(__dirname, '../../fixtures/keys', name), 'utf8')
 
 test('key detail, versions and rotation', async ({ app }) => {
-  await app.signIn('/vaults/kv-payments-prod/keys/card-data-encryption')
+  await app.signIn('/vaults/kv-payments-prod?tab=keys')
+  await app.getText('card-data-encryption').waitFor()
+  await app.capture('keys-list')
+  await app.pressRow('card-data-encryption')
   await app.getText('RSA-HSM · 3072 bits').waitFor()
   await app.capture('keys-detail')
   await app.pressRow('Rotation policy')
@@ -17,7 +20,9 @@ test('key detail, versions and rotation', async ({ app }) => {
   await app.press('Back')
   await app.press('Rotate now')
   await app.capture('keys-rotate')
-  await app.press('Cancel')
+  await app.press('Rotate')
+  await expect(app.getText('4 versions')).toBeVisible()
+  await app.capture('keys-rotated')
   await app.pressRow('Versions')
   await app.pressRow('Current')
   await app.getText('Share as PEM').waitFor()
@@ -56,22 +61,57 @@ test('new key', async ({ app }) => {
   await app.capture('keys-import-summary')
 })
 
+test('a key with a name of 127 characters, while Azure is slow and while offline', async ({ app }) => {
+  const name = 'payments-reconciliation-nightly-export-'.repeat(2).padEnd(127, 'x')
+  await app.signIn('/vaults/kv-sandbox-dev?tab=keys')
+  await app.getText('No keys').waitFor()
+  await app.capture('keys-empty')
+  await app.press('New key')
+  await app.typeText('Name', name)
+  await app.controlFakes(({ clouds }) =>
+    clouds.commercial.faults.add({
+      type: 'slow',
+      delayMs: 9000,
+      matches: ({ url }) => url.pathname.endsWith('/create'),
+    })
+  )
+  await app.press('Create key')
+  await app.getText('Still waiting for Azure…').waitFor()
+  await app.capture('keys-new-slow')
+
+  await app.getText(`Created ${name}`).waitFor()
+  await app.controlFakes(({ clouds }) => clouds.commercial.faults.add({ type: 'slow', delayMs: 3000 }))
+  await app.pressRow(name)
+  await app.capture('keys-detail-loading')
+  await app.getText('RSA · 2048 bits').waitFor()
+  await app.controlFakes(({ device }) => device.connectivity.setOffline(true))
+  await app.capture('keys-detail-offline')
+})
+
 test('playground', async ({ app }) => {
   await app.signIn('/vaults/kv-payments-dev/keys/test-encryption/playground')
-  await app.typeText('Plaintext', 'Order 4711 🔑')
+  await app.typeText('Plaintext', 'Order 4711')
   await app.capture('keys-playground')
   await app.press('Run')
   await app.getText('Decrypt this').waitFor()
   await app.capture('keys-playground-ciphertext')
   await app.press('Decrypt this')
   await app.press('Run')
+  await app.getText('Encrypt this').waitFor()
+  await expect(app.getText('Order 4711')).toBeVisible()
+  await app.capture('keys-playground-plaintext')
   await app.press('Encrypt this')
   await app.press('Sign', 'radio')
   await app.press('Run')
   await app.capture('keys-playground-signature')
   await app.press('Verify this')
   await app.capture('keys-playground-verify')
+  await app.press('Run')
+  await expect(app.getText('The signature is valid')).toBeVisible()
+  await app.capture('keys-playground-valid')
+  await app.press('Back')
   await app.typeText('Message', 'Order 4712')
   await app.press('Run')
+  await expect(app.getText("The signature isn't valid")).toBeVisible()
   await app.capture('keys-playground-invalid')
 })

@@ -1,11 +1,11 @@
 import { ITEM_COLLECTIONS } from '@keystow/core'
-import { IconButton, InfoRow, ListSkeleton, type MenuAction } from '@keystow/ui'
+import { IconButton, InfoRow, type MenuAction } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
 import CopyIcon from 'lucide-react-native/icons/copy'
 import ListChecksIcon from 'lucide-react-native/icons/list-checks'
 import type { ReactNode } from 'react'
-import { ActionNotice, ErrorNotice } from '../../components/errors/ErrorViews'
+import { ActionNotice, ErrorNotice, LoadingState } from '../../components/errors/ErrorViews'
 import { formatDateTime } from '../../components/format/dates'
 import { useCopyText } from '../../components/hooks/useCopyText'
 import { useOnReturn } from '../../components/hooks/useOnReturn'
@@ -66,7 +66,7 @@ export function KeyDetailScreen({ vault, item }: ItemScreenProps): ReactNode {
       ]}
     >
       {keyVersion && <KeyPanel keyVersion={keyVersion} />}
-      {!keyVersion && !error && <ListSkeleton rowCount={2} />}
+      {!keyVersion && !error && <LoadingState rowCount={2} />}
       {error && <ErrorNotice tone="warning" error={error} onRetry={reloadRequests} />}
       <ExpiryNotice item={item} />
       <RotationPolicyRow item={item} request={policyRequest} />

@@ -14,8 +14,8 @@ export function DurationField({ value, onChange, ...fieldProps }: DurationFieldP
   const unitLabels = { day: t`Days`, month: t`Months`, year: t`Years` }
   return (
     <Field {...fieldProps}>
-      <XStack columnGap="3" flexWrap="wrap">
-        <YStack grow={1} flexBasis={80}>
+      <XStack columnGap="3" rowGap="1" flexWrap="wrap">
+        <YStack grow={1} flexBasis={80} maxW={200}>
           <Input
             label={label}
             keyboardType="number-pad"

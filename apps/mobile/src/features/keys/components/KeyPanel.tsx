@@ -21,12 +21,14 @@ export function KeyPanel({ keyVersion }: { keyVersion: KeyVersion }): ReactNode 
 
   return (
     <YStack gap="3" p="4" rounded="card" backgroundColor="panel">
-      <XStack gap="2">
-        <Text variant="caption" color="panelSecondary" fill>{t`Version ${versionId}`}</Text>
-        <Icon icon={isHsm ? CpuIcon : LockIcon} size={14} color="panelSecondary" />
-        <Text variant="caption" color="panelSecondary">
-          {isHsm ? t`Hardware-protected` : t`Software-protected`}
-        </Text>
+      <XStack columnGap="3" flexWrap="wrap" justify="space-between">
+        <Text variant="caption" color="panelSecondary">{t`Version ${versionId}`}</Text>
+        <XStack gap="2">
+          <Icon icon={isHsm ? CpuIcon : LockIcon} size={14} color="panelSecondary" />
+          <Text variant="caption" color="panelSecondary">
+            {isHsm ? t`Hardware-protected` : t`Software-protected`}
+          </Text>
+        </XStack>
       </XStack>
       <Text variant="heading" color="panelText">
         {describeKeyType(keyVersion)}

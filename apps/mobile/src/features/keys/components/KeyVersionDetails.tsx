@@ -1,8 +1,8 @@
 import type { KeyVersion } from '@keystow/core/keys'
-import { Chip, InfoRow, ListSkeleton, RowGroup, Section, XStack } from '@keystow/ui'
+import { Chip, InfoRow, RowGroup, Section, XStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import type { ReactNode } from 'react'
-import { ErrorNotice } from '../../../components/errors/ErrorViews'
+import { ErrorNotice, LoadingState } from '../../../components/errors/ErrorViews'
 import type { ItemScreenProps } from '../../../components/navigation/ItemRoute'
 import { describeKeyType } from '../keyLabels'
 import { useKeyVersion } from '../keyRequests'
@@ -29,7 +29,7 @@ export function KeyVersionDetails({ versionId, ...itemProps }: ItemScreenProps &
   const { t } = useLingui()
   const { data: keyVersion, error, reload } = useKeyVersion(itemProps, versionId)
   if (error) return <ErrorNotice tone="warning" error={error} onRetry={reload} />
-  if (!keyVersion) return <ListSkeleton rowCount={2} />
+  if (!keyVersion) return <LoadingState rowCount={2} />
   return (
     <>
       <RowGroup>
