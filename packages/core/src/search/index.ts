@@ -1,4 +1,5 @@
 export * from './addVaultByName'
+export { buildVocabulary } from './buildVocabulary'
 export * from './groupItems'
 export * from './parseVaultUri'
 export * from './query'

@@ -1,7 +1,15 @@
 import * as fc from 'fast-check'
 import { createItem, createState } from '../../tests/inventoryBuilders'
 import { DAY_MS } from '../model/expiryStatus'
-import { createStatusFilter, groupItems, parseQuery, searchInventory, splitByMatches, suggestTerms } from '.'
+import {
+  buildVocabulary,
+  createStatusFilter,
+  groupItems,
+  parseQuery,
+  searchInventory,
+  splitByMatches,
+  suggestTerms,
+} from '.'
 
 const search = (state, queryText, options = {}) =>
   searchInventory(state, { terms: parseQuery(queryText), limit: 50, ...options })
@@ -89,6 +97,12 @@ describe('filters', () => {
     expect(findNames(items, '', { hasStatus: createStatusFilter(status, 0, [30, 7]) })).toEqual(expectedNames)
   })
 
+  test.each(['expired', 'disabled'])('status %s leaves out a pending certificate', (status) => {
+    const certificate = createItem('pending', { kind: 'certificate', thumbprint: null, enabled: false, expires: -1 })
+
+    expect(findNames([certificate], '', { hasStatus: createStatusFilter(status, 0, [30]) })).toEqual([])
+  })
+
   test('a type leaves out vaults and the other kinds', () => {
     expect(search(createState(items), '', { type: 'key' })).toMatchObject({ vaults: [], items: [{ name: 'soon' }] })
   })
@@ -119,8 +133,45 @@ describe('near matches', () => {
     ['one part of a name', 'smtp-pasword', ['smtp-password']],
     ['a word that matches nothing', 'zebra orders', ['orders']],
     ['nothing similar', 'zebra', null],
-  ])('%s', (_title, queryText, expectedTerms) => {
-    expect(suggestTerms(state, { terms: parseQuery(queryText), limit: 50 })).toEqual(expectedTerms)
+  ])('%s', async (_title, queryText, expectedTerms) => {
+    const vocabulary = await buildVocabulary(state, { getTime: () => 0 })
+
+    expect(suggestTerms(state, { terms: parseQuery(queryText), limit: 50 }, vocabulary)).toEqual(expectedTerms)
+  })
+
+  test('two swaps in a long word are corrected at any position', async () => {
+    const swapLetters = (text, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2)
+    const property = fc.property(fc.nat(2), fc.integer({ min: 4, max: 8 }), (firstIndex, secondIndex) => {
+      const terms = [swapLetters(swapLetters('connection', firstIndex), secondIndex)]
+      expect(suggestTerms(state, { terms, limit: 50 }, ['connection'])).toEqual(['connection'])
+    })
+    await fc.assert(property, { seed: 1, numRuns: 60 })
+  })
+})
+
+describe('vocabulary', () => {
+  const state = createState([
+    createItem('db-password', { tags: { team: 'Orders' } }),
+    createItem('smtp-password', { vaultName: 'kv-web' }),
+  ])
+
+  /** Each reading is a second later, so every list ends a time slice. */
+  function createFastClock() {
+    let time = 0
+    return { getTime: () => (time += 1000) }
+  }
+
+  test('has each word of four or more letters once', async () => {
+    expect(await buildVocabulary(state, createFastClock())).toEqual(['main', 'password', 'team', 'orders', 'smtp'])
+  })
+
+  test('yields after a time slice, so that a timer can cancel the build', async () => {
+    const controller = new AbortController()
+    setTimeout(() => controller.abort(), 0)
+
+    await expect(buildVocabulary(state, createFastClock(), controller.signal)).rejects.toMatchObject({
+      kind: 'cancelled',
+    })
   })
 })
 

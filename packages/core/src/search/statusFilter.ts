@@ -1,8 +1,9 @@
 import { getWarningLimit } from '../expiry/thresholds'
-import type { VaultItem } from '../model/item'
+import { isPendingCertificate, type VaultItem } from '../model/item'
 
 export type ItemStatus = 'expired' | 'expiring' | 'noExpiry' | 'enabled' | 'disabled'
 
+/** A pending certificate has none of the statuses. */
 export function createStatusFilter(
   status: ItemStatus,
   now: number,
@@ -16,5 +17,6 @@ export function createStatusFilter(
     enabled: ({ enabled }) => enabled,
     disabled: ({ enabled }) => !enabled,
   }
-  return filters[status]
+  const hasStatus = filters[status]
+  return (item) => hasStatus(item) && !isPendingCertificate(item)
 }

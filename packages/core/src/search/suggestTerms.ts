@@ -1,28 +1,9 @@
-import { memoizeByOwner } from '../memoizeByOwner'
-import { getListIndex, type Searchable } from './listIndex'
-import {
-  countResults,
-  getItemLists,
-  getSortedVaults,
-  type SearchRequest,
-  type SearchSource,
-  searchInventory,
-} from './searchInventory'
+import { WORD_PATTERN } from './buildVocabulary'
+import { countResults, type SearchRequest, type SearchSource, searchInventory } from './searchInventory'
 
-/** A shorter word is within one edit of too many others. */
-const WORD_PATTERN = /[a-z]{4,}/g
 const MIN_LENGTH_FOR_TWO_EDITS = 8
 /** Each term costs one more search, so a longer query gets no suggestion. */
 const MAX_TERM_COUNT = 6
-
-const getListWords = memoizeByOwner((entries: readonly Searchable[]): string[] => [
-  ...new Set(getListIndex(entries).texts.joinedRows.match(WORD_PATTERN)),
-])
-
-function getVocabulary(source: SearchSource): string[] {
-  const lists = [getSortedVaults(source.vaults), ...getItemLists(source).map(({ entries }) => entries)]
-  return [...new Set(lists.flatMap(getListWords))]
-}
 
 /** True when at most `editCount` insertions, deletions, substitutions or swaps turn `text` into a prefix of `word`. */
 function isNearPrefix(text: string, word: string, editCount: number): boolean {
@@ -37,13 +18,26 @@ function isNearPrefix(text: string, word: string, editCount: number): boolean {
   return isNearAfter(1, 1) || isNearAfter(1, 0) || isNearAfter(0, 1) || (isSwap && isNearAfter(2, 2))
 }
 
+/**
+ * A quick filter before `isNearPrefix`. It cuts `editCount + 1` fragments from `text`, one letter apart.
+ * An edit changes at most one of them, so a near word still contains one.
+ */
+function createFragmentPattern(text: string, editCount: number): RegExp {
+  const step = Math.floor((text.length + 1) / (editCount + 1))
+  const fragments = Array.from({ length: editCount + 1 }, (_, index) =>
+    text.slice(index * step, (index + 1) * step - 1)
+  )
+  return new RegExp(fragments.join('|'))
+}
+
 /** Prefers fewer edits, and then the word whose length is nearest. */
 function correctWord(text: string, vocabulary: readonly string[]): string {
   if (vocabulary.some((word) => word.includes(text))) return text
   const getLengthDifference = (word: string): number => Math.abs(word.length - text.length)
   for (const editCount of text.length >= MIN_LENGTH_FOR_TWO_EDITS ? [1, 2] : [1]) {
+    const fragmentPattern = createFragmentPattern(text, editCount)
     const [nearestWord] = vocabulary
-      .filter((word) => word.length >= text.length - editCount && isNearPrefix(text, word, editCount))
+      .filter((word) => fragmentPattern.test(word) && isNearPrefix(text, word, editCount))
       .sort((first, second) => getLengthDifference(first) - getLengthDifference(second))
     if (nearestWord) return nearestWord
   }
@@ -53,10 +47,14 @@ function correctWord(text: string, vocabulary: readonly string[]): string {
 /**
  * For a request without results, returns terms that have some, or null.
  * It corrects the spelling first, and then omits one term, starting with the last.
+ * `vocabulary` comes from `buildVocabulary` and may be older than `source`.
  */
-export function suggestTerms(source: SearchSource, request: SearchRequest): string[] | null {
+export function suggestTerms(
+  source: SearchSource,
+  request: SearchRequest,
+  vocabulary: readonly string[]
+): string[] | null {
   if (request.terms.length === 0 || request.terms.length > MAX_TERM_COUNT) return null
-  const vocabulary = getVocabulary(source)
   const correctedTerms = request.terms.map((term) =>
     term.replace(WORD_PATTERN, (word) => correctWord(word, vocabulary))
   )

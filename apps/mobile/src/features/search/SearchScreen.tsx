@@ -10,7 +10,8 @@ import { SearchFilters } from './components/SearchFilters'
 import { ShortcutList } from './components/ShortcutList'
 import { UriResult } from './components/UriResult'
 import { useSearchForm } from './searchForm'
-import { useOpenUri } from './useOpenUri'
+import { useUriOpener } from './useUriOpener'
+import { useVocabulary } from './useVocabulary'
 
 /** A change that adds this many characters at once is a paste. */
 const MIN_PASTE_LENGTH = 10
@@ -20,18 +21,19 @@ export function SearchScreen(): ReactNode {
   const { environment } = useScope().account
   const [form, updateForm] = useSearchForm()
   const deferredForm = useDeferredValue(form)
-  const openUri = useOpenUri()
+  const uriOpener = useUriOpener()
+  const vocabulary = useVocabulary()
   const uri = parseVaultUri(form.queryText, environment)
   const isBlank = deferredForm.queryText.trim() === '' && !deferredForm.type && !deferredForm.status
 
   function openIfUri(text: string): void {
     const parsedUri = parseVaultUri(text, environment)
-    if (parsedUri?.status === 'valid') void openUri.run(parsedUri.target)
+    if (parsedUri?.status === 'valid') void uriOpener.open(parsedUri.target)
   }
 
   function changeQuery(queryText: string): void {
     updateForm({ queryText })
-    openUri.clearError()
+    uriOpener.cancel()
     if (queryText.length - form.queryText.length >= MIN_PASTE_LENGTH) openIfUri(queryText)
   }
 
@@ -52,10 +54,10 @@ export function SearchScreen(): ReactNode {
     <TabScreen title={t`Search`} subtitle={useCoverageText()} accessory={controls} isScrollable={uri !== null}>
       {uri && (
         <YStack>
-          <UriResult uri={uri} openUri={openUri} />
+          <UriResult uri={uri} opener={uriOpener} />
         </YStack>
       )}
-      {!uri && (isBlank ? <ShortcutList /> : <ResultList form={deferredForm} />)}
+      {!uri && (isBlank ? <ShortcutList /> : <ResultList form={deferredForm} vocabulary={vocabulary} />)}
     </TabScreen>
   )
 }

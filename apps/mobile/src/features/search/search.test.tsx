@@ -78,6 +78,16 @@ test('a pasted URI with a mistyped vault name says that no vault answers', async
   expect(await screen.findByText('No vault answers at this address')).toBeOnTheScreen()
 })
 
+test('a URI that is pasted while a slow one is being checked opens at once', async () => {
+  const { cloud } = await renderSearch()
+  cloud.faults.add({ type: 'timeout', matches: ({ url }) => url.hostname.startsWith('kv-slow') })
+  await search('https://kv-slow.vault.azure.net')
+
+  await search('https://kv-payments-prod.vault.azure.net/secrets/smtp-password')
+
+  expect(await screen.findByRole('heading', { name: 'smtp-password' })).toBeOnTheScreen()
+})
+
 test('a pasted URI of another cloud gets a message and no request', async () => {
   const { clouds } = await renderSearch()
   const requests = clouds.usgov.recordRequests()

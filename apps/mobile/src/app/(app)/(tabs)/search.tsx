@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro'
-import SearchIcon from 'lucide-react-native/icons/search'
+import VaultIcon from 'lucide-react-native/icons/vault'
 import type { ReactNode } from 'react'
 import { SplitTabRoute } from '../../../components/shell/SplitView'
 import { SearchScreen } from '../../../features/search/SearchScreen'
@@ -7,7 +7,7 @@ import { SearchScreen } from '../../../features/search/SearchScreen'
 export default function SearchRoute(): ReactNode {
   const { t } = useLingui()
   return (
-    <SplitTabRoute icon={SearchIcon} title={t`Select a result`} message={t`The vault or item opens here.`}>
+    <SplitTabRoute icon={VaultIcon} title={t`Select a result`} message={t`The vault or item opens here.`}>
       <SearchScreen />
     </SplitTabRoute>
   )

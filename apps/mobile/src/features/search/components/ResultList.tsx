@@ -27,7 +27,7 @@ interface ShownResults extends SearchResults {
   isNearMatch: boolean
 }
 
-function useResults({ queryText, type, status, limit }: SearchForm): ShownResults {
+function useResults({ queryText, type, status, limit }: SearchForm, vocabulary: readonly string[]): ShownResults {
   const source = { vaults: useInventory((state) => state.vaults), lists: useInventory((state) => state.lists) }
   const now = useNow()
   const { thresholds } = useSettings()
@@ -35,7 +35,7 @@ function useResults({ queryText, type, status, limit }: SearchForm): ShownResult
   const request = { terms: parseQuery(queryText), type, limit, hasStatus }
 
   const results = searchInventory(source, request)
-  const terms = countResults(results) === 0 ? suggestTerms(source, request) : null
+  const terms = countResults(results) === 0 ? suggestTerms(source, request, vocabulary) : null
   if (!terms) return { ...results, terms: request.terms, isNearMatch: false }
   return { ...searchInventory(source, { ...request, terms }), terms, isNearMatch: true }
 }
@@ -77,9 +77,9 @@ function NoResults(): ReactNode {
   )
 }
 
-export function ResultList({ form }: { form: SearchForm }): ReactNode {
+export function ResultList({ form, vocabulary }: { form: SearchForm; vocabulary: readonly string[] }): ReactNode {
   const [, updateForm] = useSearchForm()
-  const results = useResults(form)
+  const results = useResults(form, vocabulary)
   const { terms, isNearMatch, hasMore } = results
   const suggestion = terms.join(' ')
   const resultCount = countResults(results)
@@ -88,7 +88,7 @@ export function ResultList({ form }: { form: SearchForm }): ReactNode {
   )
 
   const nearMatchNotice = isNearMatch && (
-    <YStack px={PAGE_MARGIN} py="1">
+    <YStack px={PAGE_MARGIN} pt="1" pb="2">
       <MessageBox isAlert title={t`No exact match`} message={t`Showing results for “${suggestion}”.`} />
     </YStack>
   )
@@ -98,8 +98,7 @@ export function ResultList({ form }: { form: SearchForm }): ReactNode {
 
   return (
     <EntryList
-      // Another query starts at the top of the list.
-      key={`${form.queryText}/${form.type}/${form.status}`}
+      scrollResetKey={`${form.queryText}/${form.type}/${form.status}`}
       header={nearMatchNotice}
       groups={toGroups(results)}
       renderName={(name) => <HighlightedText text={name} terms={terms} variant="strong" />}

@@ -8,19 +8,18 @@ import VaultIcon from 'lucide-react-native/icons/vault'
 import type { ReactNode } from 'react'
 import { ActionNotice } from '../../../components/errors/ErrorViews'
 import { getEnvironmentLabel, getKindLabel } from '../../../components/format/labels'
-import type { Action } from '../../../components/hooks/useAction'
 import { ITEM_APPEARANCE } from '../../../components/items/itemAppearance'
 import { useIsOffline, useScope } from '../../../stores/useScope'
+import type { UriOpener } from '../useUriOpener'
 
-type OpenUri = Action<[VaultUriTarget]>
-
-function UriTarget({ target, openUri }: { target: VaultUriTarget; openUri: OpenUri }): ReactNode {
+function UriTarget({ target, opener }: { target: VaultUriTarget; opener: UriOpener }): ReactNode {
   const { t } = useLingui()
   const isOffline = useIsOffline()
   const { vaultName, item } = target
   const kindLabel = item && getKindLabel(item.kind)
   // The host name of a vault that does not exist fails like a lost connection.
-  const isHostUnknown = isVaultError(openUri.error, 'unreachable') && !isOffline
+  const isHostUnknown = isVaultError(opener.error, 'unreachable') && !isOffline
+  const openTarget = (): Promise<void> => opener.open(target)
 
   return (
     <Section title={t`Open by URI`}>
@@ -29,8 +28,8 @@ function UriTarget({ target, openUri }: { target: VaultUriTarget; openUri: OpenU
           {...(item ? ITEM_APPEARANCE[item.kind] : { icon: VaultIcon })}
           title={item?.name ?? vaultName}
           subtitle={item ? t`${kindLabel} in ${vaultName}` : t`Vault`}
-          trailing={openUri.isPending ? <Spinner /> : undefined}
-          onPress={() => openUri.run(target)}
+          trailing={opener.isPending ? <Spinner /> : undefined}
+          onPress={openTarget}
         />
       </RowGroup>
       {isHostUnknown ? (
@@ -39,22 +38,22 @@ function UriTarget({ target, openUri }: { target: VaultUriTarget; openUri: OpenU
           tone="danger"
           title={t`No vault answers at this address`}
           message={t`Check the spelling of ${vaultName}. A private vault may need your VPN.`}
-          action={{ label: t`Try again`, onPress: openUri.retry }}
+          action={{ label: t`Try again`, onPress: openTarget }}
         />
       ) : (
-        <ActionNotice action={openUri} />
+        <ActionNotice action={{ ...opener, retry: openTarget }} />
       )}
     </Section>
   )
 }
 
-export function UriResult({ uri, openUri }: { uri: ParsedVaultUri; openUri: OpenUri }): ReactNode {
+export function UriResult({ uri, opener }: { uri: ParsedVaultUri; opener: UriOpener }): ReactNode {
   const { t } = useLingui()
   const { vaultHostSuffix } = useScope().cloud
 
   switch (uri.status) {
     case 'valid':
-      return <UriTarget target={uri.target} openUri={openUri} />
+      return <UriTarget target={uri.target} opener={opener} />
     case 'otherCloud': {
       const cloudName = getEnvironmentLabel(uri.environment)
       return (
