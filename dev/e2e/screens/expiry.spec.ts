@@ -3,13 +3,14 @@ import { expect, test } from '../support/test'
 test('expiry lists', async ({ app }) => {
   await app.signIn('/expiry')
   await expect(app.getText(/7 of 8 vaults read · /)).toBeVisible()
+  await expect(app.getText('smtp-password')).toBeAttached()
   await app.capture('expiry')
   await app.press('Turn on')
   await app.controlFakes(({ device }) => device.connectivity.setOffline(true))
   await app.capture('expiry-offline')
   await app.press(/^Show: /)
   await app.capture('expiry-lists')
-  await app.press(/^Disabled/, 'radio')
+  await app.press('Disabled · 3', 'radio')
   await app.capture('expiry-disabled')
   await app.pressRow('legacy-saml-metadata')
   await app.capture('expiry-item')
@@ -21,6 +22,29 @@ test('nothing expiring', async ({ app }) => {
   await expect(app.getText('Nothing has expired')).toBeVisible()
   await app.capture('expiry-empty')
 })
+
+test('an account without vaults', async ({ app }) => {
+  await app.signIn('/expiry', 'Empty account')
+  await expect(app.getText('No items yet')).toBeVisible()
+  await app.capture('expiry-no-items')
+})
+
+for (const [state, faultType, expectedText] of [
+  ['loading', 'timeout', 'Still waiting for Azure…'],
+  ['error', 'serverError', 'Try again'],
+]) {
+  test(`the Expiry and Search tabs in the ${state} state of a first sync`, async ({ app }) => {
+    await app.open('/sign-in')
+    await app.press('Continue')
+    await app.controlFakes(({ clouds }, type) => clouds.commercial.faults.add({ type }), faultType)
+    await app.press('Full account')
+    for (const tabName of ['Expiry', 'Search']) {
+      await app.press(tabName, 'tab')
+      await expect(app.getText(expectedText)).toBeVisible()
+      await app.capture(`${tabName.toLowerCase()}-${state}`)
+    }
+  })
+}
 
 test('many vaults with notifications denied', async ({ app }) => {
   await app.signIn('/', 'Account with 200 vaults')

@@ -52,6 +52,31 @@ test.each([
   expect(Object.fromEntries(groups.map(({ name, items }) => [name, items.map((item) => item.name)]))).toEqual(expected)
 })
 
+test.each([
+  ['expiring', [7, 14]],
+  ['all', [7, 30]],
+])('with a threshold of 14 days, the groups of the %s items cover %j days', (category, expectedDayCounts) => {
+  const groups = getExpiryGroups(state, category, NOW, [14])
+
+  expect(groups.flatMap(({ dayCount }) => dayCount ?? [])).toEqual(expectedDayCounts)
+})
+
+describe('a pending certificate', () => {
+  const pendingState = createState([
+    createExpiring('tls', 5, { kind: 'certificate', thumbprint: null, enabled: false }),
+  ])
+
+  test('counts as neither expiring nor disabled', () => {
+    expect(createExpiryReport(pendingState, NOW, [30]).counts).toMatchObject({ due: 0, disabled: 0, all: 1 })
+  })
+
+  test('has a group of its own among all items', () => {
+    expect(getExpiryGroups(pendingState, 'all', NOW, [30]).filter(({ items }) => items.length > 0)).toMatchObject([
+      { name: 'pending', items: [{ name: 'tls' }] },
+    ])
+  })
+})
+
 test('the list of all items has each item once', () => {
   expect(getExpiryGroups(state, 'all', NOW, [7]).flatMap(({ items }) => items)).toHaveLength(8)
 })
@@ -69,8 +94,12 @@ test.each([
 })
 
 describe('CSV', () => {
-  test('quotes delimiters and starts with a byte order mark', () => {
-    expect(formatCsv([['a,b', 'say "hi"', 'db-key']])).toBe('\uFEFF"a,b","say ""hi""",db-key\r\n')
+  test('quotes delimiters and starts with a byte order mark', async () => {
+    expect(await formatCsv([['a,b', 'say "hi"', 'db-key']])).toBe('\uFEFF"a,b","say ""hi""",db-key\r\n')
+  })
+
+  test.each([500, 1001])('%i rows, which take several batches, get one line each', async (rowCount) => {
+    expect(await formatCsv(new Array(rowCount).fill(['a', 'b']))).toBe(`\uFEFF${'a,b\r\n'.repeat(rowCount)}`)
   })
 
   test.each([
@@ -83,8 +112,8 @@ describe('CSV', () => {
     ['a;=1', "a;'=1"],
     ['a\t=1', "a\t'=1"],
     ['=1\n=2', "'=1\n'=2"],
-  ])('%j cannot become a formula', (cell, expected) => {
-    const csv = formatCsv([['first', cell]])
+  ])('%j cannot become a formula', async (cell, expected) => {
+    const csv = await formatCsv([['first', cell]])
 
     expect(Papa.parse(csv, { delimiter: ',', newline: '\r\n' }).data[0][1]).toBe(expected)
   })

@@ -6,11 +6,13 @@ import { getWarningLimit } from './thresholds'
 
 const MONTH_MS = 30 * DAY_MS
 
-export type ExpiryGroupName = 'expired' | 'week' | 'month' | 'later' | 'noExpiry' | 'disabled'
+export type ExpiryGroupName = 'expired' | 'week' | 'month' | 'later' | 'noExpiry' | 'disabled' | 'pending'
 
 export interface ExpiryGroup {
   name: ExpiryGroupName
   items: VaultItem[]
+  /** For `week` and `month`, the days from now that the group covers. The largest threshold can shorten them. */
+  dayCount?: number
 }
 
 /** Returns the items that expire after `after` and no later than `until`, soonest first. */
@@ -29,14 +31,21 @@ export function getExpiryGroups(
 ): ExpiryGroup[] {
   const indexes = getExpiryIndexes(source)
   const limit = category === 'all' ? Number.POSITIVE_INFINITY : getWarningLimit(now, thresholdDays)
+  const weekEnd = Math.min(now + WEEK_MS, limit)
+  const monthEnd = Math.min(now + MONTH_MS, limit)
+  const dayCounts: Partial<Record<ExpiryGroupName, number>> = {
+    week: (weekEnd - now) / DAY_MS,
+    month: (monthEnd - now) / DAY_MS,
+  }
   const selectors: Record<ExpiryGroupName, () => VaultItem[]> = {
     // What expired last is the most likely cause of an outage.
     expired: () => selectRange(indexes, Number.NEGATIVE_INFINITY, now - 1).reverse(),
-    week: () => selectRange(indexes, now - 1, Math.min(now + WEEK_MS, limit)),
-    month: () => selectRange(indexes, now + WEEK_MS, Math.min(now + MONTH_MS, limit)),
+    week: () => selectRange(indexes, now - 1, weekEnd),
+    month: () => selectRange(indexes, now + WEEK_MS, monthEnd),
     later: () => selectRange(indexes, now + MONTH_MS, limit),
     noExpiry: () => indexes.flatMap(({ undated }) => undated),
     disabled: () => indexes.flatMap(({ disabled }) => disabled),
+    pending: () => indexes.flatMap(({ pending }) => pending),
   }
   const groupNames: Record<ExpiryCategory, ExpiryGroupName[]> = {
     due: ['expired', 'week', 'month', 'later'],
@@ -44,7 +53,7 @@ export function getExpiryGroups(
     expiring: ['week', 'month', 'later'],
     noExpiry: ['noExpiry'],
     disabled: ['disabled'],
-    all: ['expired', 'week', 'month', 'later', 'noExpiry'],
+    all: ['expired', 'week', 'month', 'later', 'noExpiry', 'pending'],
   }
-  return groupNames[category].map((name) => ({ name, items: selectors[name]() }))
+  return groupNames[category].map((name) => ({ name, items: selectors[name](), dayCount: dayCounts[name] }))
 }

@@ -56,7 +56,7 @@ export function createExpiryReport(source: ExpirySource, now: number, thresholdD
       expiring: due - expired,
       noExpiry: sumCounts(({ undated }) => undated.length),
       disabled: sumCounts(({ disabled }) => disabled.length),
-      all: sumCounts(({ dated, undated }) => dated.length + undated.length),
+      all: sumCounts(({ dated, undated, pending }) => dated.length + undated.length + pending.length),
     },
     weeks: createWeeks(indexes, now),
   }

@@ -1,12 +1,10 @@
-import { type KnownVault, memoizeByOwner } from '@keystow/core'
-import { createExpiryReport, type ExpiryCategory, getExpiryGroups } from '@keystow/core/expiry'
+import type { KnownVault } from '@keystow/core'
+import { createExpiryReport, getExpiryGroups } from '@keystow/core/expiry'
 import { getVaultError, getVaultLists, type InventoryState } from '@keystow/core/inventory'
-import { PAGE_MARGIN, StateView, XStack, YStack } from '@keystow/ui'
+import { PAGE_MARGIN, StateView, useIsWide, XStack, YStack } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check'
 import { type ReactNode, useDeferredValue } from 'react'
-import { useStore } from 'zustand'
-import { createStore } from 'zustand/vanilla'
 import { FilterChip } from '../../components/FilterChip'
 import { joinDetails } from '../../components/format/labels'
 import { useNow } from '../../components/hooks/useNow'
@@ -14,18 +12,13 @@ import { EntryList } from '../../components/items/EntryList'
 import { TabScreen } from '../../components/navigation/Screen'
 import { InventoryFallback } from '../../components/vaults/InventoryFallback'
 import { useCoverageText } from '../../components/vaults/useCoverageText'
-import type { AccountScope } from '../../stores/accountScope'
 import { useSettings } from '../../stores/settings'
 import { useInventory } from '../../stores/useInventory'
 import { useScope } from '../../stores/useScope'
-import { CountTiles } from './components/CountTiles'
+import { ExpiryOverview } from './components/ExpiryOverview'
 import { ExportButton } from './components/ExportButton'
-import { ReminderNotice } from './components/ReminderNotice'
-import { WeekChart } from './components/WeekChart'
 import { EXPIRY_CATEGORIES, getCategoryLabel, getEmptyTitle, getGroupLabel } from './expiryLabels'
-
-// Not component state, because rotating a tablet can move the screen between the list pane and the navigator.
-const getCategoryStore = memoizeByOwner((_scope: AccountScope) => createStore<ExpiryCategory>(() => 'due'))
+import { useExpiryCategory } from './useExpiryCategory'
 
 function getFailedVaults(state: InventoryState): KnownVault[] {
   return [...state.vaults.values()].filter(({ name }) => getVaultError(getVaultLists(state, name)) !== null)
@@ -35,30 +28,32 @@ export function ExpiryScreen(): ReactNode {
   const scope = useScope()
   const now = useNow()
   const { thresholds } = useSettings()
-  const categoryStore = getCategoryStore(scope)
-  const category = useStore(categoryStore)
-  const setCategory = (nextCategory: ExpiryCategory): void => categoryStore.setState(nextCategory)
+  const isWide = useIsWide()
+  const [category, setCategory] = useExpiryCategory()
   const coverageText = useCoverageText()
   const state = useDeferredValue(useInventory((currentState) => currentState))
 
-  const { counts, weeks } = createExpiryReport(state, now, thresholds)
+  const report = createExpiryReport(state, now, thresholds)
+  const { counts } = report
   const groups = getExpiryGroups(state, category, now, thresholds)
   const failedVaults = getFailedVaults(state)
   const failedCount = failedVaults.length
   const failedTenantCount = state.tenantFailures.length
-  const isComplete = failedCount === 0 && failedTenantCount === 0
+  const isVaultListStale = state.discovery.error !== null && state.vaults.size > 0
+  const isComplete = failedCount === 0 && failedTenantCount === 0 && !isVaultListStale
   const hasItems = counts.all > 0
   const subtitle = joinDetails(
     coverageText,
     failedCount > 0 && t`${failedCount} unavailable`,
-    failedTenantCount > 0 && plural(failedTenantCount, { one: '# tenant not read', other: '# tenants not read' })
+    failedTenantCount > 0 && plural(failedTenantCount, { one: '# tenant not read', other: '# tenants not read' }),
+    isVaultListStale && t`list not refreshed`
   )
 
   const listGroups = [
-    ...groups.map(({ name, items }) => ({
-      key: name,
-      title: joinDetails(getGroupLabel(name), String(items.length)),
-      rows: items,
+    ...groups.map((group) => ({
+      key: group.name,
+      title: joinDetails(getGroupLabel(group), String(group.items.length)),
+      rows: group.items,
     })),
     { key: 'failed', title: joinDetails(t`Vaults not read`, String(failedCount)), rows: failedVaults },
   ]
@@ -71,9 +66,7 @@ export function ExpiryScreen(): ReactNode {
     <YStack px={PAGE_MARGIN} gap="2">
       {hasItems && (
         <>
-          <CountTiles counts={counts} category={category} onChange={setCategory} />
-          <WeekChart weeks={weeks} />
-          <ReminderNotice />
+          {!isWide && <ExpiryOverview report={report} />}
           <XStack>
             <FilterChip label={t`Show`} options={categoryOptions} value={category} onChange={setCategory} />
           </XStack>
@@ -103,7 +96,12 @@ export function ExpiryScreen(): ReactNode {
       actions={hasItems && <ExportButton groups={groups} />}
       isScrollable={false}
     >
-      <EntryList header={header} groups={listGroups} onRefresh={scope.inventory.syncAll} />
+      <EntryList
+        scrollResetKey={isWide ? category : undefined}
+        header={header}
+        groups={listGroups}
+        onRefresh={scope.inventory.syncAll}
+      />
     </TabScreen>
   )
 }

@@ -1,8 +1,11 @@
+import { VaultError } from '@keystow/core'
 import { addSecret, getVault, isTokenRequest } from '@keystow/fake-cloud'
 import { act, screen } from '@testing-library/react-native'
+import { createItem, createState } from '../../../../../packages/core/tests/inventoryBuilders'
 import { advanceTime, press, setAppState, typeText } from '../../../tests/support/interactions'
 import { createTestEnvironment, renderApp, storeAccount } from '../../../tests/support/renderApp'
 import { getAccountManager } from '../../stores/accountManager'
+import { createExpiryExport } from './expiryExport'
 import { refreshReminders } from './reminders/backgroundRefresh'
 
 /** The US Gov account gets one secret that is yet to cross the thresholds of 7 days and 1 day. */
@@ -60,6 +63,25 @@ describe('Expiry tab', () => {
     await renderAgency('/expiry', 'denied')
 
     expect(await screen.findByText('Notifications are blocked')).toBeOnTheScreen()
+  })
+})
+
+describe('export', () => {
+  const createContent = async (state, items) =>
+    (await createExpiryExport({ state, items, now: 0, thresholds: [30] })).content
+
+  test('a pending certificate has no expiry date and is not called valid', async () => {
+    const items = [createItem('tls', { kind: 'certificate', thumbprint: null, enabled: false, expires: 1e12 })]
+
+    expect(await createContent(createState(items), items)).toContain(
+      '\r\nkv-main,,Certificate,tls,Not issued yet,,,,\r\n'
+    )
+  })
+
+  test('a list of vaults that could not be refreshed has a row', async () => {
+    const state = { ...createState([]), discovery: { error: new VaultError('timeout') } }
+
+    expect(await createContent(state, [])).toContain('\r\n,,Vault list,,Not read: ')
   })
 })
 

@@ -1,4 +1,4 @@
-import { getExpirySeverity, hasVaultResource, type VaultItem } from '@keystow/core'
+import { getExpirySeverity, hasVaultResource, isPendingCertificate, type VaultItem } from '@keystow/core'
 import { formatCsv } from '@keystow/core/expiry'
 import { getVaultError, getVaultLists, type InventoryState, isVaultRead } from '@keystow/core/inventory'
 import { t } from '@lingui/core/macro'
@@ -37,26 +37,42 @@ function getHeaderRow(): Required<Row> {
   }
 }
 
-function getItemRows({ state, items, now, thresholds }: ExportOptions): Row[] {
+function* iterateItemRows({ state, items, now, thresholds }: ExportOptions): Iterable<Row> {
   const statusLabels = { expired: t`Expired`, critical: t`Expiring, urgent`, warning: t`Expiring`, valid: t`Valid` }
-  const labels = { noExpiry: t`No expiry`, yes: t`Yes`, no: t`No` }
-  return items.map(({ vaultName, kind, name, expires, enabled, tags }) => ({
-    vault: vaultName,
-    type: getKindLabel(kind),
-    name,
-    status: expires === null ? labels.noExpiry : statusLabels[getExpirySeverity(expires, now, thresholds) ?? 'valid'],
-    expires: formatTime(expires),
-    enabled: enabled ? labels.yes : labels.no,
-    tags: Object.entries(tags)
-      .map(([tagName, value]) => `${tagName}=${value}`)
-      .join(', '),
-    readAt: formatTime(getVaultLists(state, vaultName)[kind].syncedAt),
-  }))
+  const labels = { noExpiry: t`No expiry`, pending: t`Not issued yet`, yes: t`Yes`, no: t`No` }
+
+  function getStatusCells(item: VaultItem): Row {
+    if (isPendingCertificate(item)) return { status: labels.pending }
+    const { expires, enabled } = item
+    return {
+      status: expires === null ? labels.noExpiry : statusLabels[getExpirySeverity(expires, now, thresholds) ?? 'valid'],
+      expires: formatTime(expires),
+      enabled: enabled ? labels.yes : labels.no,
+    }
+  }
+
+  for (const item of items) {
+    const { vaultName, kind, name, tags } = item
+    yield {
+      vault: vaultName,
+      type: getKindLabel(kind),
+      name,
+      ...getStatusCells(item),
+      tags: Object.entries(tags)
+        .map(([tagName, value]) => `${tagName}=${value}`)
+        .join(', '),
+      readAt: formatTime(getVaultLists(state, vaultName)[kind].syncedAt),
+    }
+  }
 }
 
 /** Without these rows, the file would show a vault or tenant that could not be read as healthy. */
 function getUnreadRows(state: InventoryState): Row[] {
   const formatStatus = (cause: string): string => t`Not read: ${cause}`
+  const discoveryError = state.discovery.error
+  const discoveryRows = discoveryError
+    ? [{ type: t`Vault list`, status: formatStatus(summarizeError(discoveryError)) }]
+    : []
   const tenantRows = state.tenantFailures.map(({ tenant, error }) => ({
     type: t`Tenant`,
     name: tenant.name,
@@ -68,22 +84,31 @@ function getUnreadRows(state: InventoryState): Row[] {
     const error = getVaultError(lists)
     return { vault, type: t`Vault`, status: formatStatus(error ? summarizeError(error) : t`Still reading`) }
   })
-  return [...tenantRows, ...vaultRows]
+  return [...discoveryRows, ...tenantRows, ...vaultRows]
 }
 
-export function createExpiryExport(options: ExportOptions): OutgoingFile {
-  const { state, now } = options
+/** A generator, so that each row is built in the batch of `formatCsv` that writes it. */
+function* iterateCells(options: ExportOptions): Iterable<string[]> {
+  const { state } = options
   const subscriptionNames = new Map(state.subscriptions.map(({ id, name }) => [id, name]))
-  const addSubscription = (row: Row): Row => {
+
+  function toCells(row: Row): string[] {
     const vault = state.vaults.get(row.vault ?? '')
-    return vault && hasVaultResource(vault)
-      ? { ...row, subscription: subscriptionNames.get(vault.subscriptionId) }
-      : row
+    const subscription = vault && hasVaultResource(vault) ? subscriptionNames.get(vault.subscriptionId) : undefined
+    const fullRow = { ...row, subscription }
+    return COLUMNS.map((column) => fullRow[column] ?? '')
   }
-  const rows = [getHeaderRow(), ...[...getUnreadRows(state), ...getItemRows(options)].map(addSubscription)]
+
+  const headerRow = getHeaderRow()
+  yield COLUMNS.map((column) => headerRow[column])
+  yield* getUnreadRows(state).map(toCells)
+  for (const row of iterateItemRows(options)) yield toCells(row)
+}
+
+export async function createExpiryExport(options: ExportOptions): Promise<OutgoingFile> {
   return {
-    name: `keystow-expiry-${dayjs(now).format('YYYY-MM-DD')}.csv`,
+    name: `keystow-expiry-${dayjs(options.now).format('YYYY-MM-DD')}.csv`,
     mimeType: 'text/csv',
-    content: formatCsv(rows.map((row) => COLUMNS.map((column) => row[column] ?? ''))),
+    content: await formatCsv(iterateCells(options)),
   }
 }

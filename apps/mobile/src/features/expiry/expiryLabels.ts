@@ -1,5 +1,5 @@
-import type { ExpiryCategory, ExpiryGroupName } from '@keystow/core/expiry'
-import { t } from '@lingui/core/macro'
+import type { ExpiryCategory, ExpiryGroup } from '@keystow/core/expiry'
+import { plural, t } from '@lingui/core/macro'
 
 /** The default is first. */
 export const EXPIRY_CATEGORIES: readonly ExpiryCategory[] = [
@@ -35,14 +35,16 @@ export function getEmptyTitle(category: ExpiryCategory): string {
   return titles[category]
 }
 
-export function getGroupLabel(groupName: ExpiryGroupName): string {
+export function getGroupLabel({ name, dayCount = 0 }: ExpiryGroup): string {
+  const period = plural(dayCount, { one: 'Next 24 hours', other: 'Next # days' })
   const labels = {
     expired: t`Expired`,
-    week: t`Next 7 days`,
-    month: t`Next 30 days`,
+    week: period,
+    month: period,
     later: t`Later`,
     noExpiry: t`No expiry`,
     disabled: t`Disabled`,
+    pending: t`Not issued yet`,
   }
-  return labels[groupName]
+  return labels[name]
 }

@@ -1,14 +1,9 @@
-import { useLingui } from '@lingui/react/macro'
-import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock'
+import { useIsWide } from '@keystow/ui'
 import type { ReactNode } from 'react'
-import { SplitTabRoute } from '../../../components/shell/SplitView'
+import { ExpiryOverviewPane } from '../../../features/expiry/ExpiryOverviewPane'
 import { ExpiryScreen } from '../../../features/expiry/ExpiryScreen'
 
+/** On a tablet, `SplitView` shows `ExpiryScreen` in the list pane. */
 export default function ExpiryRoute(): ReactNode {
-  const { t } = useLingui()
-  return (
-    <SplitTabRoute icon={CalendarClockIcon} title={t`Select an item`} message={t`Renew it or change its date here.`}>
-      <ExpiryScreen />
-    </SplitTabRoute>
-  )
+  return useIsWide() ? <ExpiryOverviewPane /> : <ExpiryScreen />
 }

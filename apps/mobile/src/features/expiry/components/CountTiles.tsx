@@ -3,18 +3,14 @@ import { Card, type ColorName, Text, Touchable, useIsLargeText, XStack, YStack }
 import { plural, t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
 import { useSettings } from '../../../stores/settings'
+import { useExpiryCategory } from '../useExpiryCategory'
 
 /** A larger count gets the smaller heading size, so that it fits its tile. */
 const MAX_LARGE_COUNT = 999
 
-interface CountTilesProps {
-  counts: ExpiryReport['counts']
-  category: ExpiryCategory
-  onChange(category: ExpiryCategory): void
-}
-
 /** Each tile shows its list. A second press returns to the default list. */
-export function CountTiles({ counts, category, onChange }: CountTilesProps): ReactNode {
+export function CountTiles({ counts }: Pick<ExpiryReport, 'counts'>): ReactNode {
+  const [category, setCategory] = useExpiryCategory()
   const warningDays = Math.max(0, ...useSettings().thresholds)
   const Layout = useIsLargeText() ? YStack : XStack
   const tiles: { value: ExpiryCategory; label: string; color: ColorName }[] = [
@@ -30,7 +26,7 @@ export function CountTiles({ counts, category, onChange }: CountTilesProps): Rea
         <Touchable
           key={value}
           aria-label={`${counts[value]} ${label}`}
-          onPress={() => onChange(value === category ? 'due' : value)}
+          onPress={() => setCategory(value === category ? 'due' : value)}
           style={Layout === XStack && { flex: 1 }}
         >
           <Card grow={1} pl="3" pr="1" py="2.5" borderColor={value === category ? 'text' : 'line'}>

@@ -1,5 +1,5 @@
 import type { ExpiryGroup } from '@keystow/core/expiry'
-import { IconButton, useToast } from '@keystow/ui'
+import { IconButton, Spinner, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import ShareIcon from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
@@ -18,18 +18,22 @@ export function ExportButton({ groups }: { groups: readonly ExpiryGroup[] }): Re
 
   async function shareList(): Promise<void> {
     const items = groups.flatMap((group) => group.items)
-    await services.files.shareFile(createExpiryExport({ state: inventory.store.getState(), items, now, thresholds }))
+    const file = await createExpiryExport({ state: inventory.store.getState(), items, now, thresholds })
+    await services.files.shareFile(file)
   }
   const share = useAction(() =>
     shareList().catch(() => showToast({ message: t`Couldn't export the list`, isError: true }))
   )
 
   return (
-    <IconButton
-      icon={ShareIcon}
-      label={t`Export this list as CSV`}
-      isDisabled={share.isPending}
-      onPress={() => share.run()}
-    />
+    <>
+      {share.isPending && <Spinner />}
+      <IconButton
+        icon={ShareIcon}
+        label={t`Export this list as CSV`}
+        isDisabled={share.isPending}
+        onPress={() => share.run()}
+      />
+    </>
   )
 }

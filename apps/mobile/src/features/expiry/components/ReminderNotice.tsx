@@ -28,7 +28,7 @@ export function ReminderNotice(): ReactNode {
   return (
     <MessageBox
       icon={BellIcon}
-      title={t`Get notified`}
+      title={t`Get expiry warnings`}
       action={{ label: t`Turn on`, onPress: () => setEnabled(true) }}
     />
   )

@@ -1,6 +1,6 @@
 import { getExpirySeverity } from '@keystow/core'
 import type { ExpiryWeek } from '@keystow/core/expiry'
-import { Card, type ColorName, Text, TONES, XStack, YStack } from '@keystow/ui'
+import { Card, type ColorName, Text, TONES, useIsWide, XStack, YStack } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import dayjs from 'dayjs'
 import type { ReactNode } from 'react'
@@ -9,6 +9,7 @@ import { SEVERITY_TONES } from '../../../components/items/ItemStatusBadge'
 import { useSettings } from '../../../stores/settings'
 
 const MAX_BAR_HEIGHT = 56
+const MAX_WIDE_BAR_HEIGHT = 200
 const MIN_BAR_HEIGHT = 8
 const EMPTY_BAR_HEIGHT = 3
 /** A longer number does not fit above a bar. */
@@ -34,6 +35,7 @@ function describeWeeks(weeks: readonly ExpiryWeek[]): string {
 export function WeekChart({ weeks }: { weeks: readonly ExpiryWeek[] }): ReactNode {
   const now = useNow()
   const { thresholds } = useSettings()
+  const maxBarHeight = useIsWide() ? MAX_WIDE_BAR_HEIGHT : MAX_BAR_HEIGHT
   const maxCount = Math.max(...weeks.map(({ itemCount }) => itemCount))
   const totalCount = weeks.reduce((sum, { itemCount }) => sum + itemCount, 0)
 
@@ -44,7 +46,7 @@ export function WeekChart({ weeks }: { weeks: readonly ExpiryWeek[] }): ReactNod
   }
 
   const getBarHeight = ({ itemCount }: ExpiryWeek): number =>
-    itemCount === 0 ? EMPTY_BAR_HEIGHT : Math.max(MIN_BAR_HEIGHT, (itemCount / maxCount) * MAX_BAR_HEIGHT)
+    itemCount === 0 ? EMPTY_BAR_HEIGHT : Math.max(MIN_BAR_HEIGHT, (itemCount / maxCount) * maxBarHeight)
 
   return (
     <Card accessible role="img" aria-label={describeWeeks(weeks)} px="3" py="3" gap="1.5">
