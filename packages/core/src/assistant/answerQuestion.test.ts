@@ -93,6 +93,13 @@ describe('the prompt', () => {
     )
   })
 
+  test('holds no provisional date or flag of a pending certificate', async () => {
+    const items = [createItem('kv-web', 'certificate', 'tls', 365, { thumbprint: null, enabled: false })]
+    expect(await getUserMessage('certificates', createSources({ items }))).toContain(
+      '"rows":[{"name":"tls","kind":"certificate","vault":"kv-web","pending":true}]'
+    )
+  })
+
   test('holds only totals for a question that the engine cannot read', async () => {
     expect(await getUserMessage('Why rotate?', createSources())).toContain(
       '"answer":null,"totals":{"vaults":4,"secrets":5,"keys":2,"certificates":3,"expired":2,"disabled":2,"withoutExpiry":2}'

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs'
-import type { ItemKind, VaultItem } from '../model/item'
+import { type ItemKind, isPendingCertificate, type VaultItem } from '../model/item'
 import { hasVaultResource, type KnownVault, type Tags, type Vault } from '../model/vault'
 import type { FactSources, Facts, InventoryFacts } from './engine/findFacts'
 import type { Clause, InventoryQuery } from './engine/query'
@@ -16,8 +16,10 @@ interface ItemRow {
   name: string
   kind: ItemKind
   vault: string
-  enabled: boolean
-  expires: string | null
+  /** Takes the place of `enabled` and `expires` for a certificate that has not been issued. */
+  pending?: true
+  enabled?: boolean
+  expires?: string | null
   tags?: Tags
 }
 
@@ -60,7 +62,9 @@ function shortenTags(tags: Tags): Tags | undefined {
 }
 
 // Rows copy each field by name, so that a field added to the model never reaches a provider unnoticed.
-function toItemRow({ name, kind, vaultName, enabled, expires, tags }: VaultItem): ItemRow {
+function toItemRow(item: VaultItem): ItemRow {
+  const { name, kind, vaultName, enabled, expires, tags } = item
+  if (isPendingCertificate(item)) return { name, kind, vault: vaultName, pending: true, tags: shortenTags(tags) }
   const expiryDay = expires === null ? null : formatDay(expires)
   return { name, kind, vault: vaultName, enabled, expires: expiryDay, tags: shortenTags(tags) }
 }

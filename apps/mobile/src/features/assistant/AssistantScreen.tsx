@@ -1,4 +1,4 @@
-import { contentColumnStyle, MessageBox, PAGE_MARGIN, useIsWide, XStack, YStack } from '@keystow/ui'
+import { contentColumnStyle, Divider, MessageBox, PAGE_MARGIN, useIsWide, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { type ReactNode, useState } from 'react'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -36,7 +36,8 @@ function ChatView(): ReactNode {
   }
 
   function selectPrompt({ topic, question }: SuggestedPrompt): void {
-    if (topic === 'inventory') void chat.sendQuestion(question)
+    // During a reply a question cannot be sent, so it waits in the composer.
+    if (topic === 'inventory' && !pending) void chat.sendQuestion(question)
     else setDraft(question)
   }
 
@@ -45,10 +46,13 @@ function ChatView(): ReactNode {
     <KeyboardAvoidingView behavior="padding" automaticOffset keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
       <XStack flex={1} items="stretch" backgroundColor="background" pt={insets.top} pl={insets.left} pr={insets.right}>
         {isWide && <AssistantSidePane chat={chat} onSelectPrompt={selectPrompt} />}
-        <YStack flex={1} pt={isWide ? '2' : 0} pb={bottomInset + 12}>
+        <YStack flex={1} pt={isWide ? '2' : 0} pb={bottomInset + 8}>
           <YStack flex={1} gap="1" style={contentColumnStyle}>
             {!isWide && <AssistantHeader chat={chat} />}
             <Conversation chat={chat} onSelectPrompt={selectPrompt} />
+          </YStack>
+          <Divider />
+          <YStack gap="1" pt="2" style={contentColumnStyle}>
             {isRefusalCurrent && (
               <YStack px={PAGE_MARGIN} py="1">
                 <MessageBox
@@ -76,9 +80,11 @@ function ChatView(): ReactNode {
 
 export function AssistantScreen(): ReactNode {
   const { t } = useLingui()
+  const scope = useScope()
   return (
     <StoredStateGate
-      otherState={getChatHistory(useScope()).ready}
+      // Before the cache has loaded, each row of an earlier answer would say that its item is no longer listed.
+      otherLoads={[getChatHistory(scope).ready, scope.inventory.ready]}
       renderFrame={(content) => <TabScreen title={t`Assistant`}>{content}</TabScreen>}
     >
       <ChatView />

@@ -57,13 +57,16 @@ function ServerForm({ kind }: { kind: RemoteKind }): ReactNode {
     const errors = validateServer(kind, form.values, server)
     const invalidNames = fieldNames.filter((name) => errors[name])
     for (const name of invalidNames) void form.setFieldTouched(name)
-    if (invalidNames.length === 0) void checks.runCheck(check)
+    if (invalidNames.length > 0) return
+    save.clearError()
+    removal.clearError()
+    void checks.runCheck(check)
   }
 
   const storageNotice =
     (save.error ?? removal.error) &&
     ({ tone: 'danger', title: t`Couldn't use this device's storage. Try again.` } as const)
-  const notice = checks.notice ?? storageNotice
+  const notice = storageNotice ?? checks.notice
 
   return (
     <Screen

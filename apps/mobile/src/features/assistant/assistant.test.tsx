@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { PROVIDER_NAMES, renderAssistant, sendQuestion } from '../../../tests/support/assistant'
 import { advanceTime, press, pressRow, typeText } from '../../../tests/support/interactions'
-import { renderApp } from '../../../tests/support/renderApp'
+import { renderApp, TABLET_WINDOW } from '../../../tests/support/renderApp'
 
 const QUESTION = 'Which secrets have expired?'
 const ANSWER = "1 secret has expired. I couldn't read kv-data-prod, so there may be more."
@@ -108,6 +108,17 @@ test('Stop keeps the partial reply', async () => {
   expect(screen.getByText('1 secret has')).toBeOnTheScreen()
 })
 
+test('a prompt that is pressed during a reply goes into the composer', async () => {
+  const { modelServer } = await renderChat('local', { window: TABLET_WINDOW })
+  modelServer.setFault('timeout')
+  await sendQuestion(QUESTION)
+  await press('Allow')
+
+  await pressRow('What is disabled?')
+
+  expect(screen.getByLabelText('Question')).toHaveDisplayValue('What is disabled?')
+})
+
 test('a hosted model is saved with its key in the keychain only', async () => {
   const { services } = await renderAssistant('queryEngine', { url: '/settings/assistant' })
   await pressRow('Hosted model')
@@ -123,6 +134,17 @@ test('a hosted model is saved with its key in the keychain only', async () => {
   expect(await screen.findByText('Hosted model · key saved')).toBeOnTheScreen()
   expect(await readAllValues(services.secureStorage)).toContain(FAKE_API_KEY)
   expect(await readAllValues(services.storage)).not.toContain(FAKE_API_KEY)
+})
+
+test('a failed save is shown after a successful connection test', async () => {
+  const { services } = await renderAssistant('local', { url: '/settings/assistant-local' })
+  await press('Test connection')
+  await screen.findByText('Connected. sample-small replied.')
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('The disk is full'))
+
+  await press('Save')
+
+  expect(await screen.findByText("Couldn't use this device's storage. Try again.")).toBeOnTheScreen()
 })
 
 test('the saved key is not sent to a changed address', async () => {

@@ -20,7 +20,7 @@ const PROPERTY_FIELDS: readonly Condition['field'][] = ['hasExpiry', 'tag', 'pur
 
 /** Only conditions of one category can be alternatives. */
 function getCategory({ field }: Condition): string {
-  if (EXPIRY_FIELDS.includes(field) || field === 'enabled') return 'status'
+  if (EXPIRY_FIELDS.includes(field) || field === 'enabled' || field === 'pending') return 'status'
   return field === 'purgeProtection' || field === 'networkAccess' ? 'setting' : field
 }
 
@@ -37,6 +37,9 @@ function getExclusiveKey(condition: Condition): string | null {
 
 /** True when nothing satisfies both, so that "and" between them can only list alternatives. */
 function areExclusive(first: Condition, second: Condition): boolean {
+  const isPending = ({ field, isNegated }: Condition): boolean => field === 'pending' && !isNegated
+  // A pending certificate has no other status.
+  if (isPending(first) !== isPending(second)) return getCategory(first) === getCategory(second)
   const exclusiveKey = getExclusiveKey(first)
   return exclusiveKey !== null && exclusiveKey === getExclusiveKey(second)
 }

@@ -1,5 +1,5 @@
 import { isVaultRead, type VaultLists } from '../../inventory'
-import { isSameName, type VaultItem } from '../../model/item'
+import { isPendingCertificate, isSameName, type VaultItem } from '../../model/item'
 import { hasVaultResource, type KnownVault, type Tags } from '../../model/vault'
 import type { Clause, Predicate } from './query'
 
@@ -17,11 +17,11 @@ function matchesName(name: string, { match, text }: Extract<Predicate, { field: 
   return lowerCaseName[match === 'contains' ? 'includes' : match](text)
 }
 
-function testItem(item: VaultItem, predicate: Predicate, now: number): boolean {
+/** Returns null for a pending certificate, which is neither enabled nor disabled and has no real expiry date. */
+function testStatus(item: VaultItem, predicate: Predicate, now: number): boolean | null {
+  if (isPendingCertificate(item)) return null
   const { expires } = item
   switch (predicate.field) {
-    case 'kind':
-      return item.kind === predicate.kind
     case 'enabled':
       return item.enabled
     case 'hasExpiry':
@@ -31,12 +31,23 @@ function testItem(item: VaultItem, predicate: Predicate, now: number): boolean {
     case 'expiresIn':
     case 'expiredIn':
       return expires !== null && expires >= (predicate.from ?? 0) && (predicate.to === null || expires < predicate.to)
+    default:
+      throw new Error(`Field "${predicate.field}" does not apply to an item`)
+  }
+}
+
+function testItem(item: VaultItem, predicate: Predicate, now: number): boolean | null {
+  switch (predicate.field) {
+    case 'kind':
+      return item.kind === predicate.kind
     case 'tag':
       return matchesTags(item.tags, predicate)
     case 'name':
       return matchesName(item.name, predicate)
+    case 'pending':
+      return isPendingCertificate(item)
     default:
-      throw new Error(`Field "${predicate.field}" does not apply to an item`)
+      return testStatus(item, predicate, now)
   }
 }
 
@@ -62,7 +73,7 @@ function testVault(vault: KnownVault, lists: VaultLists, predicate: Predicate): 
 }
 
 export function matchesItem(item: VaultItem, clauses: readonly Clause[], now: number): boolean {
-  return clauses.every((clause) => clause.some((condition) => testItem(item, condition, now) !== condition.isNegated))
+  return clauses.every((clause) => clause.some((condition) => testItem(item, condition, now) === !condition.isNegated))
 }
 
 /** Returns null when the result depends on settings that are unknown. */

@@ -181,6 +181,23 @@ test.each([
   expect(await ask(question)).toEqual(expectedFacts)
 })
 
+test.each([
+  ['What is disabled?', ''],
+  ['What is enabled?', 'issued-cert'],
+  ['What expires this week?', 'issued-cert'],
+  ['What never expires?', ''],
+  ['Which certificates are pending?', 'pending-cert'],
+  ["Which certificates haven't been issued yet?", 'pending-cert'],
+  ['expiring and pending certificates', 'issued-cert pending-cert'],
+  ['List certificates', 'issued-cert pending-cert'],
+])('with a pending certificate, "%s" lists "%s"', async (question, expectedNames) => {
+  const items = [
+    createItem('kv-web', 'certificate', 'issued-cert', 2),
+    createItem('kv-web', 'certificate', 'pending-cert', 3, { thumbprint: null, enabled: false }),
+  ]
+  expect(joinNames((await ask(question, createSources({ items }))).items)).toBe(expectedNames)
+})
+
 describe('coverage', () => {
   test('names the vaults that could not be read', async () => {
     expect((await ask('What is disabled?')).coverage.unreadVaultNames).toEqual(['kv-locked'])

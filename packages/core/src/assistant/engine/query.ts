@@ -10,7 +10,7 @@ export interface Period {
 export type Predicate =
   | { field: 'kind'; kind: ItemKind }
   | { field: 'vault'; vaultName: string }
-  | { field: 'expired' | 'hasExpiry' | 'enabled' | 'purgeProtection' | 'readable' }
+  | { field: 'expired' | 'hasExpiry' | 'enabled' | 'pending' | 'purgeProtection' | 'readable' }
   | ({ field: 'expiresIn' | 'expiredIn' } & Period)
   | { field: 'networkAccess'; access: Vault['networkAccess'] }
   /** Without `value`, `text` is a tag's name or value. Without `text`, any tag matches. */

@@ -80,15 +80,19 @@ function getQueriedKinds(itemClauses: readonly Clause[]): ItemKind[] {
   )
 }
 
+/** True when the account may have subscriptions or vaults that the inventory lacks. */
+export function isDiscoveryIncomplete({ discovery, tenantFailures }: InventoryState): boolean {
+  return discovery.syncedAt === null || discovery.error !== null || tenantFailures.length > 0
+}
+
 export function runQuery(query: InventoryQuery, inventory: InventoryState, now: number): QueryResult {
   const { subject, vaultClauses, itemClauses, grouping } = query
-  const { discovery, tenantFailures } = inventory
   const needsItems = subject === 'items' || itemClauses.length > 0
   const kinds = needsItems ? getQueriedKinds(itemClauses) : []
   const coverage: Coverage = {
     unreadVaultNames: [],
     staleVaultNames: [],
-    isVaultListIncomplete: discovery.syncedAt === null || discovery.error !== null || tenantFailures.length > 0,
+    isVaultListIncomplete: isDiscoveryIncomplete(inventory),
   }
   const items: VaultItem[] = []
   const vaults: KnownVault[] = []

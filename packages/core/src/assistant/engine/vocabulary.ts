@@ -79,6 +79,7 @@ const STATUS_RULES: Rule<Term>[] = [
   createRule(`${EXPIRE}|${EXPIRY}`, () => createCondition({ field: 'hasExpiry' })),
   createRule('(?:turned |switched )(on|off)', (state) => createCondition({ field: 'enabled' }, isOff(state))),
   createRule('(enabled|disabled)', (state) => createCondition({ field: 'enabled' }, isOff(state))),
+  createRule('pending|not (?:yet )?(?:been )?issued', () => createCondition({ field: 'pending' })),
 ]
 
 const VAULT_RULES: Rule<Term>[] = [

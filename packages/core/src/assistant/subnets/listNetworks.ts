@@ -1,6 +1,7 @@
 import PQueue from 'p-queue'
 import type { VaultApi } from '../../api/vaultApi'
 import type { InventoryState } from '../../inventory'
+import { isDiscoveryIncomplete } from '../engine/runQuery'
 import type { NetworkListing } from './findSubnetFacts'
 
 const CONCURRENT_REQUEST_COUNT = 6
@@ -8,17 +9,17 @@ const CONCURRENT_REQUEST_COUNT = 6
 /** Never rejects: a subscription that cannot be listed makes the listing incomplete. */
 export async function listNetworks(
   api: VaultApi,
-  { subscriptions, tenantFailures, discovery }: InventoryState,
+  inventory: InventoryState,
   signal: AbortSignal
 ): Promise<NetworkListing> {
   const queue = new PQueue({ concurrency: CONCURRENT_REQUEST_COUNT })
   const lists = await queue.addAll(
-    subscriptions.map(
+    inventory.subscriptions.map(
       (subscription) => () => api.network.listVirtualNetworks(subscription, { signal }).catch(() => null)
     )
   )
   return {
     networks: lists.flatMap((list) => list ?? []),
-    isComplete: discovery.syncedAt !== null && tenantFailures.length === 0 && !lists.includes(null),
+    isComplete: !isDiscoveryIncomplete(inventory) && !lists.includes(null),
   }
 }

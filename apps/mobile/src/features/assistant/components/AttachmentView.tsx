@@ -1,4 +1,4 @@
-import { getItemKey, type ItemReference, type VaultItem } from '@keystow/core'
+import { getItemKey, type ItemReference, isPendingCertificate, type VaultItem } from '@keystow/core'
 import { getVaultLists } from '@keystow/core/inventory'
 import { ListRow, RowGroup, Text, TextButton, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
@@ -50,17 +50,12 @@ function ExpandableRows<Row>({ rows, totalCount, renderRow }: ExpandableRowsProp
   )
 }
 
-/** The subtitle adds the vault, and whichever of the expiry and the disabled state the badge leaves out. */
+/** The subtitle has the vault, and an expiry date that no badge shows. */
 function AnswerItemRow({ item }: { item: VaultItem }): ReactNode {
-  const { t } = useLingui()
   const now = useNow()
   const hasExpiryBadge = useExpirySeverity(item.expires) !== null
-  const subtitle = joinDetails(
-    item.vaultName,
-    hasExpiryBadge && !item.enabled && t`Disabled`,
-    !hasExpiryBadge && item.expires !== null && formatExpiry(item.expires, now)
-  )
-  return <ItemRow item={item} subtitle={subtitle} />
+  const showsDate = !hasExpiryBadge && item.expires !== null && !isPendingCertificate(item)
+  return <ItemRow item={item} subtitle={joinDetails(item.vaultName, showsDate && formatExpiry(item.expires, now))} />
 }
 
 /** Shows the item as it is now, which may differ from when the answer was given. */

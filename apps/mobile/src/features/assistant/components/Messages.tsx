@@ -69,6 +69,12 @@ export function AnswerView({ answer, onRetry, onSelectPrompt }: AnswerViewProps)
     <YStack gap="2.5">
       {text !== '' && <Text selectable>{text}</Text>}
       {failure && <MessageBox tone="danger" isAlert={onRetry !== undefined} {...failure} />}
+      {failure && onRetry && serverKind && (
+        <XStack columnGap="5" flexWrap="wrap" my={-6}>
+          <TextButton icon={RotateCcwIcon} label={t`Try again`} onPress={onRetry} />
+          <TextButton icon={SettingsIcon} label={t`Server settings`} onPress={() => openServerSettings(serverKind)} />
+        </XStack>
+      )}
       {caveat !== '' && (
         <YStack pl="3" borderLeftWidth={2} borderColor="line">
           <Text variant="caption">{caveat}</Text>
@@ -78,16 +84,9 @@ export function AnswerView({ answer, onRetry, onSelectPrompt }: AnswerViewProps)
       <YStack>
         <Text variant="caption">{origin}</Text>
         {sentRequest && <SentRequestButton request={sentRequest} {...answer} />}
-        {onRetry && attachment?.type !== 'examples' && (
-          <XStack columnGap="5" flexWrap="wrap">
-            <TextButton icon={RotateCcwIcon} label={failure ? t`Try again` : t`Ask again`} onPress={onRetry} />
-            {failure && serverKind && (
-              <TextButton
-                icon={SettingsIcon}
-                label={t`Server settings`}
-                onPress={() => openServerSettings(serverKind)}
-              />
-            )}
+        {onRetry && !failure && attachment?.type !== 'examples' && (
+          <XStack>
+            <TextButton icon={RotateCcwIcon} label={t`Ask again`} onPress={onRetry} />
           </XStack>
         )}
       </YStack>

@@ -76,6 +76,8 @@ function getWordings(condition: Condition, count: number, now: number): Wordings
     }
     case 'enabled':
       return [describeBeing(t`enabled`, count)[0], describeBeing(t`disabled`, count)[0]]
+    case 'pending':
+      return describeBeing(t`pending`, count)
     case 'expired':
       return [
         plural(count, { one: 'has expired', other: 'have expired' }),
