@@ -55,10 +55,12 @@ test('favourites, recent items and URIs', async ({ app }) => {
 })
 
 test('another query starts at the top of the results', async ({ app, page }) => {
-  await app.signIn('/search', 'Account with 200 vaults')
+  await app.signIn('/', 'Account with 200 vaults')
+  await app.press('Search', 'tab')
   await expect(app.getText('200 of 200 vaults read')).toBeVisible()
   await app.typeText(FIELD, 'cat')
   await app.press('Show more')
+  await app.capture('search-more')
 
   await app.typeText(FIELD, 'catalog')
 
