@@ -17,7 +17,7 @@ import { useInventory } from '../../stores/useInventory'
 import { useScope } from '../../stores/useScope'
 import { ExpiryOverview } from './components/ExpiryOverview'
 import { ExportButton } from './components/ExportButton'
-import { EXPIRY_CATEGORIES, getCategoryLabel, getEmptyTitle, getGroupLabel } from './expiryLabels'
+import { EXPIRY_CATEGORIES, getCategoryLabel, getEmptyMessage, getEmptyTitle, getGroupLabel } from './expiryLabels'
 import { useExpiryCategory } from './useExpiryCategory'
 
 function getFailedVaults(state: InventoryState): KnownVault[] {
@@ -78,11 +78,7 @@ export function ExpiryScreen(): ReactNode {
             icon={CalendarCheckIcon}
             tone={isComplete && hasItems ? 'success' : 'accent'}
             title={getEmptyTitle(hasItems ? category : 'all')}
-            message={
-              isComplete
-                ? t`This covers the secrets, keys and certificates in all your vaults.`
-                : t`This leaves out what couldn't be read. The Vaults tab says why.`
-            }
+            message={getEmptyMessage({ isComplete, hasItems })}
           />
         </InventoryFallback>
       )}

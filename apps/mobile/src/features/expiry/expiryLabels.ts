@@ -35,6 +35,13 @@ export function getEmptyTitle(category: ExpiryCategory): string {
   return titles[category]
 }
 
+export function getEmptyMessage({ isComplete, hasItems }: { isComplete: boolean; hasItems: boolean }): string {
+  if (!isComplete) return t`This leaves out what couldn't be read. The Vaults tab says why.`
+  return hasItems
+    ? t`This covers the secrets, keys and certificates in all your vaults.`
+    : t`Add a secret, key or certificate on the Vaults tab, and its expiry date is tracked here.`
+}
+
 export function getGroupLabel({ name, dayCount = 0 }: ExpiryGroup): string {
   const period = plural(dayCount, { one: 'Next 24 hours', other: 'Next # days' })
   const labels = {

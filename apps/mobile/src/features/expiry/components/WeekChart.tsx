@@ -1,6 +1,6 @@
 import { getExpirySeverity } from '@keystow/core'
 import type { ExpiryWeek } from '@keystow/core/expiry'
-import { Card, type ColorName, Text, TONES, useIsWide, XStack, YStack } from '@keystow/ui'
+import { Card, type ColorName, Text, TONES, useIsLargeText, useIsWide, XStack, YStack } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import dayjs from 'dayjs'
 import type { ReactNode } from 'react'
@@ -9,11 +9,13 @@ import { SEVERITY_TONES } from '../../../components/items/ItemStatusBadge'
 import { useSettings } from '../../../stores/settings'
 
 const MAX_BAR_HEIGHT = 56
-const MAX_WIDE_BAR_HEIGHT = 200
+const MAX_WIDE_BAR_HEIGHT = 160
+const MAX_BAR_WIDTH = 32
 const MIN_BAR_HEIGHT = 8
 const EMPTY_BAR_HEIGHT = 3
 /** A longer number does not fit above a bar. */
-const MAX_LABELED_COUNT = 99
+const MAX_LABEL_LENGTH = 2
+const MAX_LARGE_TEXT_LABEL_LENGTH = 1
 const AXIS_WEEK_OFFSETS = [0, 6, 12]
 
 function formatDay(time: dayjs.ConfigType): string {
@@ -37,6 +39,7 @@ export function WeekChart({ weeks }: { weeks: readonly ExpiryWeek[] }): ReactNod
   const { thresholds } = useSettings()
   const maxBarHeight = useIsWide() ? MAX_WIDE_BAR_HEIGHT : MAX_BAR_HEIGHT
   const maxCount = Math.max(...weeks.map(({ itemCount }) => itemCount))
+  const hasLabels = String(maxCount).length <= (useIsLargeText() ? MAX_LARGE_TEXT_LABEL_LENGTH : MAX_LABEL_LENGTH)
   const totalCount = weeks.reduce((sum, { itemCount }) => sum + itemCount, 0)
 
   function getBarColor({ earliestExpiry }: ExpiryWeek): ColorName {
@@ -50,19 +53,25 @@ export function WeekChart({ weeks }: { weeks: readonly ExpiryWeek[] }): ReactNod
 
   return (
     <Card accessible role="img" aria-label={describeWeeks(weeks)} px="3" py="3" gap="1.5">
-      <XStack justify="space-between" gap="2">
+      <XStack justify="space-between" flexWrap="wrap" columnGap="2">
         <Text variant="caption">{t`Next 12 weeks`}</Text>
         <Text variant="captionStrong">{t`${totalCount} to renew`}</Text>
       </XStack>
       <XStack items="flex-end" gap="1">
         {weeks.map((week) => (
-          <YStack key={week.start} flex={1} gap="0.5">
-            {week.itemCount > 0 && maxCount <= MAX_LABELED_COUNT && (
-              <Text variant="badge" color="secondary" align="center" maxFontSizeMultiplier={1}>
+          <YStack key={week.start} flex={1} items="center" gap="0.5">
+            {week.itemCount > 0 && hasLabels && (
+              <Text variant="badge" color="secondary" align="center">
                 {week.itemCount}
               </Text>
             )}
-            <YStack h={getBarHeight(week)} rounded={5} backgroundColor={getBarColor(week)} />
+            <YStack
+              w="100%"
+              maxW={MAX_BAR_WIDTH}
+              h={getBarHeight(week)}
+              rounded={5}
+              backgroundColor={getBarColor(week)}
+            />
           </YStack>
         ))}
       </XStack>
