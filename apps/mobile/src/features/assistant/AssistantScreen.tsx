@@ -1,6 +1,7 @@
 import { contentColumnStyle, Divider, MessageBox, PAGE_MARGIN, useIsWide, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { type ReactNode, useState } from 'react'
+import { Keyboard } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { TabScreen } from '../../components/navigation/Screen'
@@ -30,6 +31,8 @@ function ChatView(): ReactNode {
   const bottomInset = isWide ? insets.bottom : 0
 
   async function sendDraft(): Promise<void> {
+    // Above the keyboard, a small phone has room for only a few lines of the answer.
+    if (!isWide) Keyboard.dismiss()
     setDraft('')
     const isAnswered = await chat.sendQuestion(draft.trim())
     if (!isAnswered) setDraft((laterDraft) => laterDraft || draft)

@@ -41,7 +41,7 @@ function ServersSection(): ReactNode {
 export function AssistantSettingsScreen(): ReactNode {
   const { t } = useLingui()
   return (
-    <Screen title={t`Assistant`} subtitle={t`For all accounts on this device`}>
+    <Screen title={t`Assistant`} subtitle={t`For all accounts on this device`} isBackHiddenWhenWide>
       <StoredStateGate renderFrame={(content) => content}>
         <Section title={t`Provider`}>
           <ProviderRows />

@@ -1,4 +1,4 @@
-import { getItemKey, type ItemReference, isPendingCertificate, type VaultItem } from '@keystow/core'
+import { getItemKey, type ItemReference, type VaultItem } from '@keystow/core'
 import { getVaultLists } from '@keystow/core/inventory'
 import { ListRow, RowGroup, Text, TextButton, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
@@ -54,7 +54,7 @@ function ExpandableRows<Row>({ rows, totalCount, renderRow }: ExpandableRowsProp
 function AnswerItemRow({ item }: { item: VaultItem }): ReactNode {
   const now = useNow()
   const hasExpiryBadge = useExpirySeverity(item.expires) !== null
-  const showsDate = !hasExpiryBadge && item.expires !== null && !isPendingCertificate(item)
+  const showsDate = !hasExpiryBadge && item.expires !== null
   return <ItemRow item={item} subtitle={joinDetails(item.vaultName, showsDate && formatExpiry(item.expires, now))} />
 }
 

@@ -1,5 +1,5 @@
 import { MAX_QUESTION_LENGTH } from '@keystow/core/assistant'
-import { IconButton, Input, PAGE_MARGIN, XStack, YStack } from '@keystow/ui'
+import { IconButton, Input, PAGE_MARGIN, useIsLargeText, XStack, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up'
 import SquareIcon from 'lucide-react-native/icons/square'
@@ -15,13 +15,14 @@ interface ComposerProps {
 
 export function Composer({ draft, isAnswering, onChangeDraft, onSend, onStop }: ComposerProps): ReactNode {
   const { t } = useLingui()
+  const isLargeText = useIsLargeText()
   const canSend = !isAnswering && draft.trim() !== ''
   return (
     <XStack gap="2" px={PAGE_MARGIN}>
       <YStack flex={1}>
         <Input
           label={t`Question`}
-          placeholder={t`Ask about your vaults`}
+          placeholder={isLargeText ? t`Ask a question` : t`Ask about your vaults`}
           autoCapitalize="sentences"
           returnKeyType="send"
           submitBehavior="submit"
