@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { collapseUnchangedRows, compareValues, getLineSegments } from '.'
+import { collapseUnchangedRows, compareValues, findPartSeparator, getLineSegments, numberRows } from '.'
 
 describe('compareValues', () => {
   test('puts a replaced line beside its replacement and an added line beside nothing', () => {
@@ -13,6 +13,13 @@ describe('compareValues', () => {
       changedRowCount: 2,
       isPairedByIndex: false,
     })
+  })
+
+  test('splits at the given separator, which each row keeps', () => {
+    expect(compareValues('a=1;b=2', 'a=1;b=3', ';').rows).toEqual([
+      { before: 'a=1;', after: 'a=1;' },
+      { before: 'b=2', after: 'b=3' },
+    ])
   })
 
   test('loses no character of either value', async () => {
@@ -37,6 +44,20 @@ describe('compareValues', () => {
       { before: 'b\n', after: 'a\n' },
     ])
   })
+})
+
+test.each([
+  ['a connection string', 'text/x-connection-string', 'a=1;b=2', ';'],
+  ['minified JSON', 'application/json', '[1,2]', ','],
+  ['indented JSON', 'application/json', '[1,\n2]', undefined],
+  ['a value without a content type', null, 'a=1;b=2', undefined],
+])('findPartSeparator chooses the separator of %s', (_title, contentType, value, expected) => {
+  const secret = { metadata: { contentType }, value }
+  expect(findPartSeparator({ older: secret, newer: secret })).toBe(expected)
+})
+
+test('numberRows counts the lines of each side separately', () => {
+  expect(numberRows(compareValues('a\nc', 'a\nb\nc').rows).at(-1).lineNumbers).toEqual({ before: 2, after: 3 })
 })
 
 describe('collapseUnchangedRows', () => {
@@ -66,5 +87,17 @@ describe('getLineSegments', () => {
     ['a whole emoji', '=🔑', '=🔒', ['=', '🔑', '']],
   ])('marks %s', (_title, line, otherLine, [prefix, change, suffix]) => {
     expect(getLineSegments(line, otherLine)).toEqual({ prefix, change, suffix })
+  })
+
+  test.each([
+    ['character', 'a', 'b', 'c'],
+    ['emoji', '🔐', '🔑', '🔒'],
+  ])('marks only the differing %s of a long word', (_title, filler, character, otherCharacter) => {
+    const padding = filler.repeat(100)
+    expect(getLineSegments(padding + character + padding, padding + otherCharacter + padding)).toEqual({
+      prefix: padding,
+      change: character,
+      suffix: padding,
+    })
   })
 })

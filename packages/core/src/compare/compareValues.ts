@@ -17,12 +17,16 @@ export interface ValueComparison {
   isPairedByIndex: boolean
 }
 
-export function isChangedRow({ before, after }: DiffRow): boolean {
+function isChangedRow({ before, after }: DiffRow): boolean {
   return before !== after
 }
 
-function splitLines(text: string): string[] {
-  return text.match(/[^\n]*\n|[^\n]+/g) ?? []
+/** Each line keeps its `separator`. */
+function splitLines(text: string, separator: string): string[] {
+  const parts = text.split(separator)
+  const lastPart = parts.pop()
+  const lines = parts.map((part) => part + separator)
+  return lastPart ? [...lines, lastPart] : lines
 }
 
 function pairByIndex(before: readonly string[], after: readonly string[]): DiffRow[] {
@@ -44,12 +48,27 @@ function alignLines(before: string[], after: string[]): DiffRow[] | undefined {
 }
 
 /** Whitespace and line endings count as differences. */
-export function compareValues(before: string, after: string): ValueComparison {
-  const beforeLines = splitLines(before)
-  const afterLines = splitLines(after)
+export function compareValues(before: string, after: string, separator = '\n'): ValueComparison {
+  const beforeLines = splitLines(before, separator)
+  const afterLines = splitLines(after, separator)
   const alignedRows = alignLines(beforeLines, afterLines)
   const rows = alignedRows ?? pairByIndex(beforeLines, afterLines)
   return { rows, changedRowCount: rows.filter(isChangedRow).length, isPairedByIndex: !alignedRows }
+}
+
+export interface NumberedRow extends DiffRow {
+  /** One-based. A side without a line repeats the number before it. */
+  lineNumbers?: { before: number; after: number }
+}
+
+export function numberRows(rows: readonly DiffRow[]): NumberedRow[] {
+  let beforeCount = 0
+  let afterCount = 0
+  return rows.map(({ before, after }) => {
+    if (before !== null) beforeCount += 1
+    if (after !== null) afterCount += 1
+    return { before, after, lineNumbers: { before: beforeCount, after: afterCount } }
+  })
 }
 
 export interface DiffGap {
@@ -57,8 +76,8 @@ export interface DiffGap {
 }
 
 /** Replaces each long run of unchanged rows with a gap, and keeps three rows beside every change. */
-export function collapseUnchangedRows(rows: readonly DiffRow[]): (DiffRow | DiffGap)[] {
-  const entries: (DiffRow | DiffGap)[] = []
+export function collapseUnchangedRows<Row extends DiffRow>(rows: readonly Row[]): (Row | DiffGap)[] {
+  const entries: (Row | DiffGap)[] = []
   let runStart = 0
   for (let index = 0; index <= rows.length; index += 1) {
     const row = rows[index]

@@ -1,3 +1,4 @@
 export * from './compareValues'
 export * from './lineSegments'
+export * from './partSeparator'
 export * from './readVersionPair'
