@@ -18,7 +18,7 @@ import type { ItemScreenProps } from '../../components/navigation/ItemRoute'
 import { Screen } from '../../components/navigation/Screen'
 import { recordCurrentVersion } from '../../stores/currentVersions'
 import { useScope } from '../../stores/useScope'
-import { ComparisonView } from './components/ComparisonView'
+import { type Comparison, ComparisonView } from './components/ComparisonView'
 import { useComparison } from './useComparison'
 import { useRollback } from './useRollback'
 
@@ -53,8 +53,9 @@ function DisabledVersionState(props: ItemScreenProps & { versionId: VersionId; o
   )
 }
 
-function describeChangeCount(changedRowCount: number): string {
+function describeChangeCount({ changedRowCount, hasParts }: Comparison): string {
   if (changedRowCount === 0) return t`same value`
+  if (hasParts) return plural(changedRowCount, { one: '# part differs', other: '# parts differ' })
   return plural(changedRowCount, { one: '# line differs', other: '# lines differ' })
 }
 
@@ -83,7 +84,12 @@ function VersionComparison({ vault, item, from, to }: ItemScreenProps & Record<'
 
   if (!comparison) {
     return (
-      <Screen title={t`Compare versions`} subtitle={item.name} accessory={<ActionNotice action={rollback} />}>
+      <Screen
+        isFullWidth
+        title={t`Compare versions`}
+        subtitle={item.name}
+        accessory={<ActionNotice action={rollback} />}
+      >
         {renderFallback()}
       </Screen>
     )
@@ -96,8 +102,9 @@ function VersionComparison({ vault, item, from, to }: ItemScreenProps & Record<'
   return (
     <Screen
       title={t`Compare versions`}
-      subtitle={joinDetails(item.name, describeChangeCount(changedRowCount))}
+      subtitle={joinDetails(item.name, describeChangeCount(comparison))}
       isScrollable={false}
+      isFullWidth
       actions={<IconButton icon={EyeOffIcon} label={t`Hide values`} onPress={hide} />}
       accessory={<ActionNotice action={rollback} />}
       footer={

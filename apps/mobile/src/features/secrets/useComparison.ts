@@ -1,4 +1,4 @@
-import { compareValues, readVersionPair, type VersionId } from '@keystow/core/compare'
+import { compareValues, findPartSeparator, readVersionPair, type VersionId } from '@keystow/core/compare'
 import { useLingui } from '@lingui/react/macro'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
@@ -33,8 +33,10 @@ export function useComparison({ vault, item }: ItemScreenProps, versionIds: [Ver
     setObstacle(null)
     if (!(await authenticate(t`Compare versions of ${name}`))) return
     const result = await readVersionPair(api, vault, name, versionIds)
-    if ('disabledVersionId' in result) setObstacle(result)
-    else setComparison({ ...result, ...compareValues(result.older.value, result.newer.value) })
+    if ('disabledVersionId' in result) return setObstacle(result)
+    const separator = findPartSeparator(result)
+    const values = compareValues(result.older.value, result.newer.value, separator)
+    setComparison({ ...result, ...values, hasParts: separator !== undefined })
   })
   const startLoad = useEffectEvent(load.run)
 

@@ -1,12 +1,21 @@
-import { collapseUnchangedRows, type ValueComparison, type VersionPair } from '@keystow/core/compare'
-import { PAGE_MARGIN, Text, YStack } from '@keystow/ui'
+import {
+  collapseUnchangedRows,
+  type NumberedRow,
+  numberRows,
+  type ValueComparison,
+  type VersionPair,
+} from '@keystow/core/compare'
+import { PAGE_MARGIN, Text, useIsWide, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { FlashList } from '@shopify/flash-list'
 import { type ReactNode, useState } from 'react'
 import { GapStrip, LineStrip, PaneFooters, PaneHeaders } from './DiffCells'
 import { MetadataChanges } from './MetadataChanges'
 
-export interface Comparison extends VersionPair, ValueComparison {}
+export interface Comparison extends VersionPair, ValueComparison {
+  /** True when the rows are the parts of a single line. */
+  hasParts: boolean
+}
 
 /** Virtualised, because a value can have 25,600 lines. */
 export function ComparisonView({
@@ -18,7 +27,8 @@ export function ComparisonView({
 }): ReactNode {
   const { t } = useLingui()
   const [isExpanded, setIsExpanded] = useState(false)
-  const { older, newer, rows, isPairedByIndex } = comparison
+  const { older, newer, isPairedByIndex, hasParts } = comparison
+  const rows: NumberedRow[] = useIsWide() && !hasParts ? numberRows(comparison.rows) : comparison.rows
 
   return (
     <FlashList
@@ -28,7 +38,7 @@ export function ComparisonView({
         'hiddenRowCount' in entry ? (
           <GapStrip gap={entry} onPress={() => setIsExpanded(true)} />
         ) : (
-          <LineStrip row={entry} />
+          <LineStrip row={entry} digitCount={String(rows.length).length} />
         )
       }
       contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
