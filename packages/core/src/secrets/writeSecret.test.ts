@@ -105,6 +105,19 @@ describe('prepareSecretUpdate', () => {
     expect(getValues()).toEqual(expectedValues)
   })
 
+  test("does not report someone else's unreadable version as the result of a write that timed out", async () => {
+    const { cloud, prepareUpdate, addOtherVersion } = await createFixture()
+    addOtherVersion()
+    cloud.faults.add({
+      type: 'forbidden',
+      matches: ({ method, url }) => method === 'GET' && !url.pathname.endsWith('/versions'),
+    })
+    cloud.faults.add({ type: 'timeout', matches: isWriteRequest })
+    const update = prepareUpdate({}, async () => true)
+
+    expect(await getOutcome(createWriteOnce()('input', update))).toBe('timeout')
+  })
+
   test('replaces a disabled secret', async () => {
     const { prepareUpdate, getValues } = await createFixture({ enabled: false })
     await prepareUpdate().write()

@@ -40,7 +40,7 @@ export function prepareSecretCreation(
 
 export interface SecretUpdate {
   secret: SecretInput
-  /** The version that was current when the editor opened. */
+  /** The last version that the user knows of: the one the editor opened with, or one that they agreed to replace. */
   baseVersion: ItemVersion
   /** Called when another version has become current. Resolving to false cancels the write. */
   confirmOverwrite(newerVersion: ItemVersion): Promise<boolean>
@@ -52,11 +52,13 @@ export function prepareSecretUpdate(
   vault: VaultAddress,
   { secret, baseVersion, confirmOverwrite }: SecretUpdate
 ): GuardedWrite<ItemVersion> {
+  let precedingVersion = baseVersion
+
   /** Recognises a version whose value cannot be read. */
   async function findResultByMetadata(): Promise<ItemVersion | null> {
     const versions = await collectPages(api.items.listVersions(vault, baseVersion))
     const isResult = ({ version, enabled, createdAt }: ItemVersion): boolean =>
-      version !== baseVersion.version && enabled === secret.enabled && createdAt >= baseVersion.createdAt
+      version !== precedingVersion.version && enabled === secret.enabled && createdAt >= precedingVersion.createdAt
     return versions.find(isResult) ?? null
   }
 
@@ -67,12 +69,13 @@ export function prepareSecretUpdate(
       if (metadata.version !== baseVersion.version && !(await confirmOverwrite(metadata))) {
         throw new VaultError('cancelled')
       }
+      precedingVersion = metadata
       return api.secrets.set(vault, secret)
     },
     async findResult() {
       const { metadata, value } = await readCurrentSecret(api, vault, secret.name)
       if (value === null) return findResultByMetadata()
-      return metadata.version !== baseVersion.version && value === secret.value ? metadata : null
+      return metadata.version !== precedingVersion.version && value === secret.value ? metadata : null
     },
   }
 }

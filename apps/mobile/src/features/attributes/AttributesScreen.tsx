@@ -70,7 +70,7 @@ export function AttributesScreen({ vault, item }: ItemScreenProps): ReactNode {
   return (
     <FormScreen
       title={t`Change attributes`}
-      subtitle={t`Saving changes ${name} without adding a version`}
+      subtitle={t`For the current version of ${name}`}
       submitLabel={t`Save`}
       save={save}
       notice={retainedDates.length > 0 ? retainedDateNotice : undefined}

@@ -56,7 +56,12 @@ export function SecretVersionsScreen({ vault, item }: ItemScreenProps): ReactNod
         onPress: () => openComparison(version.version),
       },
       compareWithAnother,
-      { label: t`Roll back to this value`, icon: Undo2Icon, isDisabled, onPress: () => rollback.run(version) },
+      {
+        label: t`Roll back to this value`,
+        icon: Undo2Icon,
+        isDisabled: isDisabled || rollback.isPending,
+        onPress: () => rollback.run(version),
+      },
     ]
   }
 

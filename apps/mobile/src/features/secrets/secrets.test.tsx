@@ -161,3 +161,17 @@ test('a version that was disabled in the history explains itself in the comparis
 
   expect(await screen.findByText(`Version ${versionId} is disabled`)).toBeOnTheScreen()
 })
+
+test('a rollback that ends after the user has left does not reopen the secret', async () => {
+  const { cloud, view } = await renderApp({ url: `${VAULT_URL}/secrets/smtp-password/versions` })
+  cloud.faults.add({ type: 'slow', delayMs: 4000, matches: isWriteRequest })
+  await pressRow(getVersions(cloud, 'smtp-password')[0].id.slice(0, 8))
+  await press('Roll back to this value')
+  await press('Roll back')
+
+  await press('Back')
+  await advanceTime(5000)
+
+  expect(screen.getByText(/^Rolled back to/)).toBeOnTheScreen()
+  expect(view.getPathname()).toBe('/')
+})

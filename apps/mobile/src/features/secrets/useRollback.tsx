@@ -2,7 +2,7 @@ import type { ItemVersion, SecretWithValue } from '@keystow/core'
 import { getNextExpiry, isExpired, prepareRollback } from '@keystow/core/secrets'
 import { MessageBox, useConfirm, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import { router } from 'expo-router'
+import { router, useNavigation } from 'expo-router'
 import { formatDate, formatDateTime } from '../../components/format/dates'
 import { type Action, useAction } from '../../components/hooks/useAction'
 import { useNow } from '../../components/hooks/useNow'
@@ -21,6 +21,7 @@ import { useReadSecret } from './useReadSecret'
 export function useRollback({ vault, item }: ItemScreenProps, revealedSecret?: SecretWithValue): Action<[ItemVersion]> {
   const { t } = useLingui()
   const scope = useScope()
+  const navigation = useNavigation()
   const now = useNow()
   const confirm = useConfirm()
   const showToast = useToast()
@@ -52,6 +53,6 @@ export function useRollback({ vault, item }: ItemScreenProps, revealedSecret?: S
     const rollback = prepareRollback(scope.api, vault, { name, value: secret.value }, scope.services.clock.getTime())
     recordCurrentVersion(scope, await writeOnce(version.version, rollback))
     showToast({ message: t`Rolled back to the value of ${versionId}` })
-    router.dismissTo(getItemHref(item))
+    if (navigation.isFocused()) router.dismissTo(getItemHref(item))
   })
 }

@@ -69,21 +69,25 @@ export function EditSecretForm({ vault, secret, isRevealed, onReveal }: EditSecr
   const [initialValues] = useState(() => getInitialValues(secret, now, without.split(',')))
   const form = useForm({ initialValues, validate: validateSecret, onSubmit: (values) => save.run(values) })
   const leaveScreen = useDiscardGuard(form.dirty)
-  const { metadata: baseVersion } = secret
-  const { name } = baseVersion
+  const { metadata } = secret
+  const { name } = metadata
+  const [baseVersion, setBaseVersion] = useState(metadata)
   // What the user has typed is a draft and stays on display. Only the stored value is masked again.
   const [isValueEdited, setIsValueEdited] = useState(false)
   if (!isValueEdited && form.values.value !== initialValues.value) setIsValueEdited(true)
   const isMasked = !isRevealed && !isValueEdited && secret.value !== null
 
-  function confirmOverwrite(newerVersion: ItemVersion): Promise<boolean> {
+  async function confirmOverwrite(newerVersion: ItemVersion): Promise<boolean> {
     const createdAt = formatDateTime(newerVersion.createdAt)
-    return confirm({
+    const isConfirmed = await confirm({
       title: t`A newer version was added`,
       message: t`${name} got a new version on ${createdAt}, after you opened the editor. Saving makes yours the current one, and that one stays in the history.`,
       confirmLabel: t`Save anyway`,
       cancelLabel: t`Keep editing`,
     })
+    // A retry must not take that version for the result of its own write.
+    if (isConfirmed) setBaseVersion(newerVersion)
+    return isConfirmed
   }
 
   const save = useAction(async (values: SecretValues): Promise<void> => {
@@ -106,8 +110,8 @@ export function EditSecretForm({ vault, secret, isRevealed, onReveal }: EditSecr
       save={save}
       onSubmit={form.submitForm}
     >
-      {secret.value === null && <UnreadableNotice isEnabled={baseVersion.enabled} />}
-      {isExpired(baseVersion, now) && <ExpiredNotice nextExpiry={form.values.expires} />}
+      {secret.value === null && <UnreadableNotice isEnabled={metadata.enabled} />}
+      {isExpired(metadata, now) && <ExpiredNotice nextExpiry={form.values.expires} />}
       <SecretValueField form={form} onReveal={isMasked ? onReveal : undefined} />
       <SecretFields form={form} />
     </FormScreen>

@@ -64,8 +64,12 @@ export function ValuePanel({ vault, item, version }: ItemScreenProps & { version
   const secret = revealedSecret && revealedSecret.metadata.createdAt >= createdAt ? revealedSecret : null
   const isLong = secret !== null && secret.value.length > MAX_SHORT_VALUE_LENGTH
 
-  const reveal = useAction(async () => setSecret(await readSecret(t`Reveal ${name}`, version?.version)))
-  const copy = useAction(async () => {
+  const reveal = useAction(async (): Promise<void> => {
+    copy.clearError()
+    setSecret(await readSecret(t`Reveal ${name}`, version?.version))
+  })
+  const copy = useAction(async (): Promise<void> => {
+    reveal.clearError()
     const result = await readSecret(t`Copy ${name}`, version?.version)
     if (result) await copySensitive(result.value)
   })
@@ -92,6 +96,9 @@ export function ValuePanel({ vault, item, version }: ItemScreenProps & { version
           </Text>
         </XStack>
         {!isLong && content}
+        {isOffline && !secret && (
+          <Text variant="caption" color="panelSecondary">{t`Go online to read it. Values are never stored here.`}</Text>
+        )}
         <ButtonRow>
           {secret ? (
             <Button
