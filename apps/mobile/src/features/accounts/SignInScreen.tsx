@@ -14,6 +14,7 @@ import { describeError } from '../../components/errors/describeError'
 import { getEnvironmentLabel } from '../../components/format/labels'
 import { bindTextField, type FormErrors } from '../../components/forms/formHelpers'
 import { useForm } from '../../components/forms/useForm'
+import { HeroSplitView } from '../../components/HeroScreen'
 import { useAction } from '../../components/hooks/useAction'
 import { Screen } from '../../components/navigation/Screen'
 import { useServices } from '../../services/Services'
@@ -45,7 +46,8 @@ function SignInFailure({ error }: { error: VaultError | null }): ReactNode {
 export function SignInScreen(): ReactNode {
   const services = useServices()
   const { builtInClientIds } = services
-  const [hasStarted, setHasStarted] = useState(false)
+  // The outcome of an attempt is shown only while the form holds the values that it was made with.
+  const [attemptedValues, setAttemptedValues] = useState<SignInValues | null>(null)
 
   const needsClientId = ({ environment, hasOwnRegistration }: SignInValues): boolean =>
     hasOwnRegistration || !builtInClientIds[environment]
@@ -65,64 +67,66 @@ export function SignInScreen(): ReactNode {
 
   const signIn = useAction(async (values: SignInValues) => {
     const tenant = values.tenant.trim() || undefined
-    setHasStarted(true)
+    setAttemptedValues(values)
     await getAccountManager(services).addAccount({
       environment: values.environment,
       clientId: getClientId(values),
       tenant,
     })
-    setHasStarted(false)
+    setAttemptedValues(null)
     router.dismissTo('/')
   })
   const form = useForm({ initialValues: INITIAL_VALUES, validate, onSubmit: signIn.run })
   const { environment, hasOwnRegistration } = form.values
 
   return (
-    <Screen
-      title={t`Sign in`}
-      subtitle={t`With your work or school account`}
-      accessory={hasStarted && !signIn.isPending && <SignInFailure error={signIn.error} />}
-      footer={<Button label={t`Continue`} isLoading={signIn.isPending} onPress={form.submitForm} />}
-    >
-      <Section title={t`Cloud`}>
-        <RadioRows
-          label={t`Cloud`}
-          options={CLOUD_ENVIRONMENTS.map((value) => ({
-            value,
-            label: getEnvironmentLabel(value),
-            description: CLOUDS[value].vaultHostSuffix,
-          }))}
-          value={environment}
-          onChange={(value) => form.setFieldValue('environment', value)}
+    <HeroSplitView portraitRatio={0.3}>
+      <Screen
+        title={t`Sign in`}
+        subtitle={t`With your work or school account`}
+        accessory={attemptedValues === form.values && !signIn.isPending && <SignInFailure error={signIn.error} />}
+        footer={<Button label={t`Continue`} isLoading={signIn.isPending} onPress={form.submitForm} />}
+      >
+        <Section title={t`Cloud`}>
+          <RadioRows
+            label={t`Cloud`}
+            options={CLOUD_ENVIRONMENTS.map((value) => ({
+              value,
+              label: getEnvironmentLabel(value),
+              description: CLOUDS[value].vaultHostSuffix,
+            }))}
+            value={environment}
+            onChange={(value) => form.setFieldValue('environment', value)}
+          />
+        </Section>
+        <TextField
+          label={t`Tenant (optional)`}
+          placeholder="example.com"
+          hint={t`Leave it empty to use your home tenant.`}
+          keyboardType="url"
+          {...bindTextField(form, 'tenant')}
         />
-      </Section>
-      <TextField
-        label={t`Tenant (optional)`}
-        placeholder="example.com"
-        hint={t`Leave it empty to use your home tenant.`}
-        keyboardType="url"
-        {...bindTextField(form, 'tenant')}
-      />
-      {builtInClientIds[environment] && (
-        <RowGroup>
-          <SwitchRow
-            label={t`Use my own app registration`}
-            value={hasOwnRegistration}
-            onChange={(value) => form.setFieldValue('hasOwnRegistration', value)}
-          />
-        </RowGroup>
-      )}
-      {needsClientId(form.values) && (
-        <>
-          <TextField
-            label={t`Client ID`}
-            isMonospace
-            placeholder="00000000-0000-0000-0000-000000000000"
-            {...bindTextField(form, 'clientId')}
-          />
-          <RegistrationSteps />
-        </>
-      )}
-    </Screen>
+        {builtInClientIds[environment] && (
+          <RowGroup>
+            <SwitchRow
+              label={t`Use my own app registration`}
+              value={hasOwnRegistration}
+              onChange={(value) => form.setFieldValue('hasOwnRegistration', value)}
+            />
+          </RowGroup>
+        )}
+        {needsClientId(form.values) && (
+          <>
+            <TextField
+              label={t`Client ID`}
+              isMonospace
+              placeholder="00000000-0000-0000-0000-000000000000"
+              {...bindTextField(form, 'clientId')}
+            />
+            <RegistrationSteps />
+          </>
+        )}
+      </Screen>
+    </HeroSplitView>
   )
 }

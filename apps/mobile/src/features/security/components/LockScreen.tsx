@@ -1,22 +1,15 @@
-import { Button, DialArtwork, HeroBackground, PAGE_MARGIN, Text, YStack } from '@keystow/ui'
+import { Button, Text, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import ScanFaceIcon from 'lucide-react-native/icons/scan-face'
 import { type ReactNode, useEffect, useEffectEvent } from 'react'
-import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native'
+import { HeroArtwork, HeroScreen } from '../../../components/HeroScreen'
 import { useAction } from '../../../components/hooks/useAction'
 import { useServices } from '../../../services/Services'
 import type { AccountScope } from '../../../stores/accountScope'
 import { getAppLock } from '../../../stores/appLock'
 import { getAuthenticationGuard } from '../../../stores/authenticationGuard'
 import { getQuickCopyOffer } from '../quickCopyOffer'
-
-const MAX_ARTWORK_SIZE = 440
-
-function Artwork(): ReactNode {
-  const { width, height } = useWindowDimensions()
-  return <DialArtwork size={Math.min(width - 2 * PAGE_MARGIN, height * 0.42, MAX_ARTWORK_SIZE)} />
-}
 
 /** What the app switcher shows. */
 export function PrivacyCover(): ReactNode {
@@ -28,7 +21,7 @@ export function PrivacyCover(): ReactNode {
       justify="center"
       backgroundColor="heroBottom"
     >
-      <Artwork />
+      <HeroArtwork />
     </YStack>
   )
 }
@@ -47,7 +40,6 @@ function useExitOnBackPress(): void {
 
 export function LockScreen({ scope }: { scope: AccountScope }): ReactNode {
   const { t } = useLingui()
-  const insets = useSafeAreaInsets()
   const appLock = getAppLock(useServices())
   useExitOnBackPress()
 
@@ -65,18 +57,8 @@ export function LockScreen({ scope }: { scope: AccountScope }): ReactNode {
   }, [])
 
   return (
-    <YStack
-      role="dialog"
-      aria-modal
-      aria-label={t`Keystow is locked`}
-      style={StyleSheet.absoluteFill}
-      backgroundColor="background"
-    >
-      <YStack flex={1} items="center" justify="center" overflow="hidden" pt={insets.top + 24} pb="10">
-        <HeroBackground />
-        <Artwork />
-      </YStack>
-      <YStack self="center" w="100%" maxW={440} gap="2.5" px={PAGE_MARGIN} pt="7" pb={insets.bottom + PAGE_MARGIN}>
+    <YStack role="dialog" aria-modal aria-label={t`Keystow is locked`} style={StyleSheet.absoluteFill}>
+      <HeroScreen>
         <Text variant="title" role="heading" align="center">{t`Keystow is locked`}</Text>
         <Text color={unlock.error ? 'danger' : 'secondary'} align="center">
           {unlock.error
@@ -86,7 +68,7 @@ export function LockScreen({ scope }: { scope: AccountScope }): ReactNode {
         <YStack pt="12">
           <Button icon={ScanFaceIcon} label={t`Unlock`} isLoading={unlock.isPending} onPress={unlock.run} />
         </YStack>
-      </YStack>
+      </HeroScreen>
     </YStack>
   )
 }
