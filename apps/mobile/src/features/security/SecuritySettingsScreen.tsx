@@ -1,9 +1,10 @@
-import { ListRow, MessageBox, RadioChips, RowGroup, Section, Text } from '@keystow/ui'
+import { Card, ListRow, MessageBox, RadioChips, RowGroup, Section, Text, YStack } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import CameraOffIcon from 'lucide-react-native/icons/camera-off'
 import CloudOffIcon from 'lucide-react-native/icons/cloud-off'
 import EyeOffIcon from 'lucide-react-native/icons/eye-off'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useEffectEvent } from 'react'
+import { AppState, useWindowDimensions } from 'react-native'
 import { ActionNotice } from '../../components/errors/ErrorViews'
 import { useAction } from '../../components/hooks/useAction'
 import { useRequest } from '../../components/hooks/useRequest'
@@ -16,6 +17,8 @@ import { useAuthenticateWithTimeout } from './useAuthenticate'
 const BIOMETRIC_TIMEOUT_SECONDS = [0, 30, 60, 300]
 const CLIPBOARD_SECONDS = [15, 30, 60, 120]
 const APP_LOCK_SECONDS = [60, 300, 900, null]
+/** From this window width, the detail pane has room for the choices beside their description. */
+const SETTING_ROW_MIN_WIDTH = 1100
 
 function formatSeconds(seconds: number | null): string {
   if (seconds === null) return t`Never`
@@ -34,10 +37,25 @@ interface DurationSettingProps<Seconds> {
 function DurationSetting<Seconds extends number | null>(props: DurationSettingProps<Seconds>): ReactNode {
   const { title, description, choices, value, onChange } = props
   const options = choices.map((seconds) => ({ value: seconds, label: formatSeconds(seconds) }))
+  const chips = <RadioChips label={title} options={options} value={value} onChange={onChange} />
+
+  if (useWindowDimensions().width >= SETTING_ROW_MIN_WIDTH) {
+    return (
+      <Card flexDirection="row" flexWrap="wrap" items="center" gap="3" p="4">
+        <YStack grow={1} flexBasis={240}>
+          <Text variant="strong" role="heading">
+            {title}
+          </Text>
+          <Text variant="caption">{description}</Text>
+        </YStack>
+        {chips}
+      </Card>
+    )
+  }
   return (
     <Section title={title}>
       <Text>{description}</Text>
-      <RadioChips label={title} options={options} value={value} onChange={onChange} />
+      {chips}
     </Section>
   )
 }
@@ -54,6 +72,13 @@ export function SecuritySettingsScreen(): ReactNode {
   // A pass within the timeout must not be enough to extend that timeout.
   const authenticate = useAuthenticateWithTimeout(0)
   const availability = useRequest('availability', () => userAuthentication.isAvailable())
+  const reloadAvailability = useEffectEvent(availability.reload)
+
+  // The user adds a screen lock in the device's settings and then returns.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => status === 'active' && reloadAvailability())
+    return () => subscription.remove()
+  }, [])
 
   const change = useAction(async (changes: Partial<Settings>) => {
     const needsAuthentication = isLessStrict({ ...settings, ...changes }, settings)

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 import { advanceTime, press, setAppState, typeText } from '../../../tests/support/interactions'
 import { createTestEnvironment, renderApp, storeAccount } from '../../../tests/support/renderApp'
 import { getAccountManager } from '../../stores/accountManager'
@@ -50,6 +51,30 @@ test('a device without a passcode gets an explanation in place of the value', as
 
   expect(await screen.findByText('Set up a screen lock first')).toBeOnTheScreen()
   expect(screen.queryByText(VALUE)).not.toBeOnTheScreen()
+})
+
+test('the warning about a missing screen lock ends when the user returns with one', async () => {
+  const environment = createTestEnvironment()
+  environment.device.userAuthentication.setResult('unavailable')
+  await renderApp({ url: '/settings/security', environment })
+  await screen.findByText('This device has no screen lock')
+
+  environment.device.userAuthentication.setResult('passed')
+  await leaveApp(1000)
+
+  expect(screen.queryByText('This device has no screen lock')).not.toBeOnTheScreen()
+})
+
+test('a copy is announced once to screen readers', async () => {
+  await renderApp({ url: SECRET_URL })
+  AccessibilityInfo.announceForAccessibility.mockClear()
+
+  await press('Copy')
+  await advanceTime(3000)
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Copied. The clipboard clears in 60 seconds.'],
+  ])
 })
 
 describe('a revealed value', () => {

@@ -1,4 +1,4 @@
-import { Banner, useToast, YStack } from '@keystow/ui'
+import { Banner, useAnnouncement, useToast, YStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import ClipboardClockIcon from 'lucide-react-native/icons/clipboard-clock'
 import { type ReactNode, useEffect, useState } from 'react'
@@ -12,6 +12,8 @@ function CountdownBanner({ deadline }: { deadline: number }): ReactNode {
   const showToast = useToast()
   const [now, setNow] = useState(clock.getMonotonicTime)
   const seconds = Math.max(0, Math.round((deadline - now) / 1000))
+  const [initialSeconds] = useState(seconds)
+  useAnnouncement(t`Copied. The clipboard clears in ${initialSeconds} seconds.`)
 
   useEffect(() => {
     const timer = setInterval(() => setNow(clock.getMonotonicTime()), 1000)

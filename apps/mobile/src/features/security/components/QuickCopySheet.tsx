@@ -12,6 +12,9 @@ import { useIsOffline, useScope } from '../../../stores/useScope'
 import { getQuickCopyOffer } from '../quickCopyOffer'
 import { useCopySensitive } from '../useCopySensitive'
 
+/** The sheet closes on a press, so a copy that takes longer needs a notice. */
+const SLOW_COPY_MS = 2000
+
 /** Lists the favourite secrets after an unlock. It stays away from an open draft or a deep link's screen. */
 export function QuickCopySheet(): ReactNode {
   const { t } = useLingui()
@@ -29,11 +32,17 @@ export function QuickCopySheet(): ReactNode {
   }, [isOpen, isAvailable, offer])
 
   async function copySecret({ vaultName, name }: ItemReference): Promise<void> {
-    showToast({ message: t`Copying ${name}…` })
     await scope.inventory.ready
     const vault = scope.inventory.store.getState().vaults.get(vaultName)
     if (!vault) throw new VaultError('notFound')
     await copySensitive((await scope.api.secrets.getValue(vault, { name })).value)
+  }
+
+  async function startCopy(secret: ItemReference): Promise<void> {
+    const { name } = secret
+    const timer = setTimeout(() => showToast({ message: t`Copying ${name}…` }), SLOW_COPY_MS)
+    await copySecret(secret).catch(reportFailure)
+    clearTimeout(timer)
   }
 
   function reportFailure(error: unknown): void {
@@ -50,7 +59,7 @@ export function QuickCopySheet(): ReactNode {
         label: secret.name,
         description: secret.vaultName,
         icon: CopyIcon,
-        onPress: () => copySecret(secret).catch(reportFailure),
+        onPress: () => startCopy(secret),
       }))}
     />
   )
