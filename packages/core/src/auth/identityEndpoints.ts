@@ -14,6 +14,8 @@ export function getScopes(cloud: Cloud, audience: Audience): string[] {
 }
 
 const KINDS_BY_ENTRA_CODE: Record<string, VaultErrorKind> = {
+  // The user declined the consent prompt.
+  AADSTS65004: 'cancelled',
   AADSTS65001: 'consentRequired',
   AADSTS90094: 'consentRequired',
   AADSTS90095: 'consentRequired',

@@ -64,6 +64,15 @@ test('a code with the wrong verifier is refused', async () => {
   })
 })
 
+test('declining the consent prompt cancels the sign-in', async () => {
+  const error = {
+    error: 'access_denied',
+    error_description: 'AADSTS65004: User declined to consent to access the app.',
+  }
+  const authorization = { ...server.authorization, authorize: async () => ({ type: 'error', error }) }
+  await expect(signIn(createClient(), authorization, CHALLENGE)).rejects.toMatchObject({ kind: 'cancelled' })
+})
+
 test('concurrent refreshes for two audiences each get their own token', async () => {
   const provider = (await setUpSignedInProvider()).createProvider()
 

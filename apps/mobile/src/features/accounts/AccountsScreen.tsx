@@ -1,5 +1,5 @@
 import type { Account } from '@keystow/core'
-import { Badge, Button, IconButton, ListRow, RowGroup, Section, useConfirm, XStack } from '@keystow/ui'
+import { Badge, Button, IconButton, ListRow, RowGroup, Section, useConfirm, useToast, XStack } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical'
@@ -36,15 +36,16 @@ export function AccountsScreen(): ReactNode {
   const { t } = useLingui()
   const services = useServices()
   const confirm = useConfirm()
+  const showToast = useToast()
   const accountManager = getAccountManager(services)
   const accounts = useStore(getAccountRegistry(services).store, (registry) => registry.accounts)
   const activeId = useScope().account.id
-  const change = useAction((perform: () => Promise<void>) => perform())
+  const removal = useAction(accountManager.removeAccount)
 
-  /** The screens behind this one belong to the previous account, so they are closed. */
+  /** The screens behind this one belong to the previous account, so they close first, and this one with them. */
   function openAccount(activate: () => Promise<void>): Promise<void> {
     router.dismissTo('/')
-    return change.run(activate)
+    return activate().catch(() => showToast({ message: t`Couldn't switch accounts. Try again.`, isError: true }))
   }
 
   async function removeAccount({ id, username }: Account): Promise<void> {
@@ -54,7 +55,7 @@ export function AccountsScreen(): ReactNode {
       confirmLabel: t`Remove`,
       isDestructive: true,
     })
-    if (isConfirmed) await change.run(() => accountManager.removeAccount(id))
+    if (isConfirmed) await removal.run(id)
   }
 
   function renderAccount(account: Account): ReactNode {
@@ -81,13 +82,19 @@ export function AccountsScreen(): ReactNode {
     )
   }
 
+  function getSubtitle(): string {
+    if (accounts.length === 0) return t`Add an account to see your own vaults.`
+    const canSwitch = accounts.some(({ id }) => id !== activeId)
+    return canSwitch ? t`Tap an account to switch to it.` : t`Add more, from any organisation or cloud.`
+  }
+
   const isDemo = activeId === DEMO_ACCOUNT_ID
   return (
     <Screen
       title={t`Accounts`}
-      subtitle={accounts.length > 0 ? t`Tap an account to switch to it.` : t`Add an account to see your own vaults.`}
+      subtitle={getSubtitle()}
       isBackHiddenWhenWide
-      accessory={<ActionNotice action={change} />}
+      accessory={<ActionNotice action={removal} />}
       footer={<Button icon={PlusIcon} label={t`Add account`} onPress={() => router.navigate('/sign-in')} />}
     >
       {accounts.length > 0 && <RowGroup>{accounts.map(renderAccount)}</RowGroup>}
@@ -97,7 +104,7 @@ export function AccountsScreen(): ReactNode {
             icon={FlaskConicalIcon}
             tone="key"
             title={t`Demo mode`}
-            subtitle={t`Sample data that never leaves this device`}
+            subtitle={t`Sample data, without an account`}
             status={isDemo && <Badge tone="accent" label={t`Active`} />}
             onPress={isDemo ? undefined : () => openAccount(accountManager.startDemo)}
           />

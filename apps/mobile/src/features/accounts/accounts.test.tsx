@@ -56,6 +56,17 @@ describe('sign-in', () => {
     expect(await screen.findByText('An administrator must approve Keystow')).toBeOnTheScreen()
   })
 
+  test('a failure is no longer shown once another cloud is chosen', async () => {
+    const { environment } = await renderApp({ login: null, url: '/sign-in' })
+    environment.nextLogin = 'consentRequired'
+    await press('Continue')
+    await screen.findByText('An administrator must approve Keystow')
+
+    await press(/China/, 'radio')
+
+    expect(screen.queryByText('An administrator must approve Keystow')).not.toBeOnTheScreen()
+  })
+
   test("a guest tenant's vaults appear after its own sign-in", async () => {
     await renderApp({ login: 'guest' })
     expect(await screen.findByText('Partner Inc needs its own sign-in')).toBeOnTheScreen()
@@ -107,6 +118,16 @@ describe('accounts', () => {
     await advanceTime(30_000)
 
     expect(screen.queryByText('kv-payments-prod')).not.toBeOnTheScreen()
+  })
+
+  test('a switch that cannot be stored is reported', async () => {
+    const { services } = await renderWithTwoAccounts('/settings/accounts')
+    await screen.findByText('admin@agency.example')
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Storage is full'))
+
+    await pressRow('admin@agency.example')
+
+    expect(await screen.findByText("Couldn't switch accounts. Try again.")).toBeOnTheScreen()
   })
 
   test("removal erases the account's tokens and stored data, and keeps the other account's", async () => {

@@ -1,4 +1,4 @@
-import { type IconComponent, ListRow, RowGroup, type Tone } from '@keystow/ui'
+import { type IconComponent, ListRow, RowGroup, type Tone, useIsWide } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { usePathname } from 'expo-router'
 import BellIcon from 'lucide-react-native/icons/bell'
@@ -22,7 +22,10 @@ interface SettingsRowProps {
 
 function SettingsRow({ href, ...rowProps }: SettingsRowProps): ReactNode {
   const openScreen = useOpenScreen()
-  return <ListRow {...rowProps} isSelected={usePathname() === href} onPress={() => openScreen(href)} />
+  const pathname = usePathname()
+  // On a tablet the tab opens with Accounts in the detail pane.
+  const openHref = useIsWide() && pathname === '/settings' ? '/settings/accounts' : pathname
+  return <ListRow {...rowProps} isSelected={openHref.startsWith(href)} onPress={() => openScreen(href)} />
 }
 
 export function SettingsScreen(): ReactNode {
@@ -39,21 +42,21 @@ export function SettingsScreen(): ReactNode {
           icon={ShieldCheckIcon}
           tone="success"
           title={t`Security`}
-          subtitle={t`Biometrics, clipboard and app lock`}
+          subtitle={t`Biometrics, clipboard, lock`}
         />
         <SettingsRow
           href="/settings/expiry"
           icon={BellIcon}
           tone="warning"
           title={t`Expiry warnings`}
-          subtitle={t`Thresholds and notifications`}
+          subtitle={t`Thresholds, notifications`}
         />
         <SettingsRow
           href="/settings/assistant"
           icon={SparklesIcon}
           tone="key"
           title={t`Assistant`}
-          subtitle={t`Provider, keys and token budget`}
+          subtitle={t`Provider, keys, budget`}
         />
       </RowGroup>
       <RowGroup>
