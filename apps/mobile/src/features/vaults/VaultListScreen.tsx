@@ -17,7 +17,7 @@ import { useInventory } from '../../stores/useInventory'
 import { useIsOffline, useScope } from '../../stores/useScope'
 import { CacheFailureNotice, DiscoveryNotices } from './components/DiscoveryNotices'
 import { NotSavedState } from './components/NotSavedState'
-import { VaultListHero, VaultListPaneHeader } from './components/VaultListHeader'
+import { VaultListPaneHeader, VaultsHero } from './components/VaultListHeader'
 
 function groupBySubscription(
   vaults: readonly KnownVault[],
@@ -40,13 +40,13 @@ function groupBySubscription(
   ]
 }
 
-function EmptyVaultList({ query }: { query: string }): ReactNode {
+function EmptyVaultList({ hasVaults }: { hasVaults: boolean }): ReactNode {
   const { inventory } = useScope()
   const openScreen = useOpenScreen()
   const { isSyncing, syncedAt, error } = useInventory((state) => state.discovery)
   const isOffline = useIsOffline()
 
-  if (query !== '')
+  if (hasVaults)
     return (
       <StateView
         icon={SearchXIcon}
@@ -86,7 +86,7 @@ export function VaultListScreen({ accountButton, notice }: VaultListScreenProps)
 
   const header = (
     <YStack gap="3" pb="3">
-      {isWide ? <VaultListPaneHeader /> : <VaultListHero accountButton={accountButton} />}
+      {isWide ? <VaultListPaneHeader /> : <VaultsHero accountButton={accountButton} />}
       <YStack gap="3" px={PAGE_MARGIN}>
         {vaults.size > 0 && <SearchField label={t`Search vaults`} value={queryText} onChangeText={setQueryText} />}
         <DiscoveryNotices />
@@ -103,7 +103,7 @@ export function VaultListScreen({ accountButton, notice }: VaultListScreenProps)
         groups={groupBySubscription(matchingVaults, subscriptions)}
         getRowKey={(vault) => vault.name}
         renderRow={(vault) => <VaultRow vault={vault} isSelected={isWide && vault.name === openVaultName} />}
-        emptyState={<EmptyVaultList query={queryText.trim()} />}
+        emptyState={<EmptyVaultList hasVaults={vaults.size > 0} />}
         onRefresh={inventory.syncAll}
       />
       <StatusBarBackdrop />

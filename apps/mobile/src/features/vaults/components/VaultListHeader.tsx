@@ -8,6 +8,7 @@ import {
   PAGE_MARGIN,
   PageTitle,
   ProgressBar,
+  useIsWide,
   XStack,
   YStack,
 } from '@keystow/ui'
@@ -60,7 +61,9 @@ function ExpiringCard(): ReactNode {
   )
 }
 
-export function VaultListHero({ accountButton }: { accountButton: ReactNode }): ReactNode {
+/** A phone's list starts with it. A tablet shows it beside the list, whose own header has the menu and the progress. */
+export function VaultsHero({ accountButton }: { accountButton: ReactNode }): ReactNode {
+  const isWide = useIsWide()
   const insets = useSafeAreaInsets()
   const openScreen = useOpenScreen()
   const isOffline = useIsOffline()
@@ -78,11 +81,11 @@ export function VaultListHero({ accountButton }: { accountButton: ReactNode }): 
       <HeroBackground />
       <XStack justify="space-between" gap="3">
         {accountButton}
-        <VaultListMenu variant="onHero" />
+        {!isWide && <VaultListMenu variant="onHero" />}
       </XStack>
       <YStack>
-        <PageTitle title={t`Vaults`} subtitle={subtitle} />
-        <SyncProgress />
+        <PageTitle title={isWide ? t`Overview` : t`Vaults`} subtitle={subtitle} />
+        {!isWide && <SyncProgress />}
       </YStack>
       <ButtonRow>
         <ExpiringCard />
