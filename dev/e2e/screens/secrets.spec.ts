@@ -40,6 +40,46 @@ test('new secret', async ({ app }) => {
   await app.capture('secret-discard')
 })
 
+test('a save that is doubtful, slow and then refused', async ({ app }) => {
+  await app.signIn(`${VAULT_URL}/new-secret`)
+  await app.typeText('Name', 'feature-flags')
+  await app.typeText('Value', '{a:')
+  await app.selectOption('Content type', 'JSON')
+  await app.controlFakes(({ clouds: { commercial } }) => {
+    commercial.faults.add({
+      type: 'slow',
+      delayMs: 9000,
+      matches: ({ url }) => url.pathname.includes('/feature-flags'),
+      count: 1,
+    })
+    commercial.faults.add({ type: 'forbidden', matches: ({ method }) => method === 'PUT' })
+  })
+  await app.press('Save')
+  await app.capture('secret-invalid-json')
+  await app.press('Save anyway')
+  await app.getText('Still waiting for Azure…').waitFor()
+  await app.capture('secret-saving')
+  await app.getText('Your role lacks permission for this action').waitFor()
+  await app.capture('secret-save-failed')
+})
+
+test('a value that cannot be read', async ({ app }) => {
+  await app.signIn(`${VAULT_URL}/secrets/checkout-config`, 'Read-only account')
+  await app.press('Reveal')
+  await app.getText('Your role lacks permission for this action').waitFor()
+  await app.capture('secret-forbidden')
+  await app.pressRow('Versions')
+  await app.press('Compare latest two')
+  await app.getText('Compare versions').waitFor()
+  await app.capture('secret-compare-error')
+  await app.press('Back')
+  await app.press('Back')
+  await app.controlFakes(({ device }) => device.userAuthentication.setResult('cancelled'))
+  await app.press('Edit')
+  await app.getText("Confirm that it's you").waitFor()
+  await app.capture('secret-edit-locked')
+})
+
 test('versions and comparison', async ({ app, page }) => {
   await app.signIn(`${VAULT_URL}/secrets/checkout-config/versions`)
   await app.getText('Current').waitFor()
@@ -62,7 +102,7 @@ test('versions and comparison', async ({ app, page }) => {
 test('comparison of one long line and of a disabled version', async ({ app, page }) => {
   await app.signIn(`${VAULT_URL}/secrets/orders-db-connection/versions`)
   await app.press('Compare latest two')
-  await app.getText(/line differs/).waitFor()
+  await app.getText(/part differs/).waitFor()
   await app.capture('secret-compare-connection')
   await app.press('Back')
   await openVersion(page, 1)
@@ -91,6 +131,7 @@ test('comparison of a long value with whitespace and attribute changes', async (
   await app.pressRow('Versions')
   await app.press('Compare latest two')
   await app.getText(/lines differ/).waitFor()
+  await app.getText(/^Saved a new version/).waitFor({ state: 'hidden' })
   await app.capture('secret-compare-long')
 })
 
@@ -106,36 +147,6 @@ test('a long history while it loads and after a stop', async ({ app }) => {
   await app.capture('secret-versions-stopped')
 })
 
-test('security settings, appearance, about and the lock', async ({ app, page }) => {
-  await app.signIn(`${VAULT_URL}/secrets/smtp-password`)
-  await app.press('Add to favourites')
-  await page.getByRole('button', { name: 'Remove from favourites' }).waitFor()
-  for (const title of ['Security', 'Appearance', 'About']) {
-    await app.open(`/settings/${title.toLowerCase()}`)
-    await page.getByRole('heading', { name: title, exact: true }).waitFor()
-    await app.capture(`settings-${title.toLowerCase()}`)
-  }
-  await app.open()
-  await app.getText('kv-payments-prod').waitFor()
-
-  const setVisibility = (value) =>
-    page.evaluate((visibilityState) => {
-      Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true })
-      document.dispatchEvent(new Event('visibilitychange'))
-    }, value)
-  await app.controlFakes(({ device }) => device.userAuthentication.setResult('cancelled'))
-  await setVisibility('hidden')
-  await app.capture('security-cover')
-  await page.clock.setSystemTime(Date.now() + 600_000)
-  await setVisibility('visible')
-  await app.getText('Keystow is locked').waitFor()
-  await app.capture('security-lock')
-  await app.controlFakes(({ device }) => device.userAuthentication.setResult('passed'))
-  await app.press('Unlock')
-  await app.getText('Copy a favourite').waitFor()
-  await app.capture('security-quick-copy')
-})
-
 test('a name of 127 characters', async ({ app }) => {
   const name = 'payments-reconciliation-nightly-export-'.repeat(2).padEnd(127, 'x')
   await app.signIn('/vaults/kv-sandbox-dev')
@@ -147,7 +158,12 @@ test('a name of 127 characters', async ({ app }) => {
   await app.getText('prototype-api-key').waitFor()
   await app.capture('long-name-list')
   await app.pressRow(name)
+  await app.getText(/^Created /).waitFor({ state: 'hidden' })
   await app.capture('long-name-detail')
   await app.press('Delete')
   await app.capture('long-name-delete')
+  await app.press('Cancel')
+  await app.press('Edit')
+  await app.getField('Value').waitFor()
+  await app.capture('long-name-edit')
 })

@@ -4,8 +4,15 @@ test('vault list and detail', async ({ app }) => {
   await app.signIn()
   await expect(app.getText(/7 of 8 vaults read/)).toBeVisible()
   await app.capture('vaults')
+  await app.typeText('Search vaults', 'billing')
+  await expect(app.getText('No vault matches')).toBeVisible()
+  await app.capture('vaults-no-match')
+  await app.typeText('Search vaults', '')
   await app.pressRow('kv-payments-prod')
   await app.capture('vault-secrets')
+  await app.typeText('Filter secrets', 'pager')
+  await expect(app.getText('Nothing matches')).toBeVisible()
+  await app.capture('vault-no-match')
   await app.press('More actions')
   await app.capture('vault-menu')
   await app.open('/vaults/kv-data-prod')
@@ -17,6 +24,27 @@ test('an account without vaults', async ({ app }) => {
   await app.signIn('/', 'Empty account')
   await expect(app.getText('No vaults')).toBeVisible()
   await app.capture('vaults-empty')
+})
+
+test('a vault list that is slow and then fails', async ({ app }) => {
+  await app.open('/sign-in')
+  await app.press('Continue')
+  await app.controlFakes(({ clouds }) => clouds.commercial.faults.add({ type: 'slow', delayMs: 8000 }))
+  await app.press('Full account')
+  await expect(app.getText('Still waiting for Azure…')).toBeVisible()
+  await app.capture('vaults-loading')
+  await app.controlFakes(({ clouds: { commercial } }) => {
+    commercial.faults.clear()
+    commercial.faults.add({ type: 'forbidden' })
+  })
+  await expect(app.getText('Your role lacks permission for this action')).toBeVisible()
+  await app.capture('vaults-error')
+})
+
+test('a vault without keys', async ({ app }) => {
+  await app.signIn('/vaults/kv-sandbox-dev?tab=keys')
+  await expect(app.getText('No keys')).toBeVisible()
+  await app.capture('vault-empty')
 })
 
 test('a first sync in progress', async ({ app }) => {
@@ -59,6 +87,8 @@ test('offline', async ({ app }) => {
   await app.capture('vaults-offline')
   await app.pressRow('kv-payments-prod')
   await app.capture('vault-offline')
+  await app.pressRow('smtp-password')
+  await app.capture('secret-offline')
 })
 
 test('offline with a vault that was never read', async ({ app }) => {
