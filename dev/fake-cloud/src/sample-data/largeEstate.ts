@@ -16,10 +16,15 @@ export interface LargeEstateOptions {
   subscriptionCount: number
   /** One vault per entry, with that many secrets. */
   secretCounts: readonly number[]
+  /** Starts every secret's name. */
+  namePrefix?: string
 }
 
 /** Adds a tenant of the given size for benchmarks and scale tests, and returns its administrator. */
-export function seedLargeEstate(state: CloudState, { subscriptionCount, secretCounts }: LargeEstateOptions): FakeUser {
+export function seedLargeEstate(
+  state: CloudState,
+  { subscriptionCount, secretCounts, namePrefix = '' }: LargeEstateOptions
+): FakeUser {
   const tenant = addTenant(state, 'Enterprise Group', 'enterprise.example')
   const user = addUser(state, tenant, 'auditor', 'Auditor')
 
@@ -36,7 +41,7 @@ export function seedLargeEstate(state: CloudState, { subscriptionCount, secretCo
         const team = TEAMS[sequence % TEAMS.length] ?? ''
         const expiresInDays = sequence % 5 === 0 ? undefined : ((sequence * 37) % 400) - 9.5
         addSecret(state, vault, {
-          name: `${team}-${PURPOSES[sequence % PURPOSES.length]}-${index}`,
+          name: `${namePrefix}${team}-${PURPOSES[sequence % PURPOSES.length]}-${index}`,
           values: ['sample'],
           tags: { team },
           expiresInDays,
