@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
+import { MIN_TOUCH_SIZE } from '../theme/tamaguiConfig'
 
 /** A longer title, such as an item name of up to 127 characters, gets the smaller heading size. */
 const MAX_LARGE_TITLE_LENGTH = 40
@@ -9,12 +10,14 @@ interface PageTitleProps {
   title: string
   subtitle?: string
   actions?: ReactNode
+  /** Keeps the height of a row with actions, so that the titles of adjacent panes and of all tabs align. */
+  isTopRow?: boolean
 }
 
-export function PageTitle({ title, subtitle, actions }: PageTitleProps): ReactNode {
+export function PageTitle({ title, subtitle, actions, isTopRow }: PageTitleProps): ReactNode {
   return (
-    <YStack gap={actions ? 0 : '0.5'}>
-      <XStack gap="3">
+    <YStack gap={isTopRow ? 0 : '0.5'}>
+      <XStack gap="3" minH={isTopRow ? MIN_TOUCH_SIZE : undefined}>
         <Text fill variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
           {title}
         </Text>

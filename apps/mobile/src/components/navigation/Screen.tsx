@@ -37,7 +37,14 @@ export function Screen({
   const hasBackButton = !(use(HasListPaneContext) && isBackHiddenWhenWide)
   // On a phone the title scrolls away with the content, which leaves room for the keyboard.
   const isTitleFixed = pageProps.isScrollable === false || !hasBackButton
-  const pageTitle = <PageTitle title={title} subtitle={subtitle} actions={hasBackButton ? undefined : actions} />
+  const pageTitle = (
+    <PageTitle
+      title={title}
+      subtitle={subtitle}
+      actions={hasBackButton ? undefined : actions}
+      isTopRow={!hasBackButton}
+    />
+  )
 
   const header = (
     <YStack px={PAGE_MARGIN} pt={isWide ? '5' : '3'} pb="3" gap="3">
@@ -64,7 +71,7 @@ export function Screen({
 export function TabScreen({ title, subtitle, actions, accessory, ...pageProps }: ScreenProps): ReactNode {
   const header = (
     <YStack px={PAGE_MARGIN} pt="5" pb="3" gap="3">
-      <PageTitle title={title} subtitle={subtitle} actions={actions} />
+      <PageTitle title={title} subtitle={subtitle} actions={actions} isTopRow />
       {accessory}
     </YStack>
   )
