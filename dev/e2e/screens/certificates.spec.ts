@@ -1,20 +1,56 @@
 import { chooseFile, getFixturePath, getSignedReply } from '../support/certificateFiles'
-import { test } from '../support/test'
+import { expect, test } from '../support/test'
 
 const VAULT_URL = '/vaults/kv-payments-prod'
+const LONG_NAME = `${'payments-gateway-'.repeat(7)}tls-cert`
 
-test('certificate detail, export and policy', async ({ app }) => {
+function addFault(app, fault) {
+  return app.controlFakes(({ clouds }, pageFault) => clouds.commercial.faults.add(pageFault), fault)
+}
+
+function clearFaults(app) {
+  return app.controlFakes(({ clouds }) => clouds.commercial.faults.clear())
+}
+
+async function getSharedFileName(page, shareFile) {
+  const [download] = await Promise.all([page.waitForEvent('download'), shareFile()])
+  return download.suggestedFilename()
+}
+
+test('certificate detail, export and policy', async ({ app, page }) => {
   await app.signIn(`${VAULT_URL}/certificates/api-example-com`)
   await app.getText('Export public').waitFor()
   await app.capture('certificate')
   await app.getText('Contacts').scrollIntoViewIfNeeded()
   await app.capture('certificate-actions')
+  await app.pressRow('Export public')
+  await app.capture('certificate-export-public')
+  expect(await getSharedFileName(page, () => app.pressRow('CER'))).toBe('api-example-com.cer')
+
   await app.pressRow('Export private')
   await app.capture('certificate-export-private')
-  await app.press('Back')
+  await app.typeText('Password', 'a long password')
+  await app.typeText('Repeat password', 'a long password')
+  await addFault(app, { type: 'timeout' })
+  await app.press('Export')
+  await app.getText('Preparing the file…').waitFor()
+  await app.capture('certificate-export-progress')
+  await app.press('Stop')
+  await clearFaults(app)
+  expect(await getSharedFileName(page, () => app.press('Export'))).toBe('api-example-com.pfx')
+
   await app.pressRow('Policy')
+  await app.getText('digicert-prod').waitFor()
   await app.capture('certificate-policy')
-  await app.press('Back')
+  await app.typeText('Validity in months', '6')
+  await addFault(app, { type: 'forbidden' })
+  await app.press('Save')
+  await app.getText('Your role lacks permission for this action').waitFor()
+  await app.capture('certificate-policy-refused')
+  await clearFaults(app)
+  await app.press('Save')
+  await expect(app.getText(/Another authority · 6 months/)).toBeVisible()
+
   await app.pressRow('Versions')
   await app.pressRow('Current')
   await app.capture('certificate-version')
@@ -24,13 +60,21 @@ test('certificate that cannot be read', async ({ app }) => {
   await app.signIn(`${VAULT_URL}?tab=certificates`)
   await app.getText('settlement-example-com').waitFor()
   await app.capture('certificate-list')
-  await app.controlFakes(({ clouds }) => clouds.commercial.faults.add({ type: 'unreachable' }))
+  await addFault(app, { type: 'timeout' })
+  await app.pressRow('settlement-example-com')
+  await app.getText('Still waiting for Azure…').waitFor()
+  await app.capture('certificate-loading')
+  await app.press('Back')
+  await clearFaults(app)
+  await addFault(app, { type: 'unreachable' })
   await app.pressRow('settlement-example-com')
   await app.capture('certificate-unreachable')
-  await app.controlFakes(({ clouds }) => clouds.commercial.faults.clear())
+  await clearFaults(app)
   await app.press('Try again')
   await app.getText('Policy').scrollIntoViewIfNeeded()
   await app.capture('certificate-not-exportable')
+  await app.controlFakes(({ device }) => device.connectivity.setOffline(true))
+  await app.capture('certificate-offline')
 })
 
 test('certificate requests', async ({ app, page }) => {
@@ -45,6 +89,12 @@ test('certificate requests', async ({ app, page }) => {
   await app.capture('certificate-merge-refused')
   await chooseFile(page, reply, () => app.pressRow('Choose another file'))
   await app.capture('certificate-merge')
+  await app.open(`${VAULT_URL}/certificates/partners-example-com/request`)
+  await app.press('Cancel request')
+  await app.getText('Keep it').waitFor()
+  await app.press('Cancel request')
+  await app.getText('Request cancelled').waitFor()
+  await app.capture('certificate-request-cancelled')
   await app.open('/vaults/kv-payments-dev/certificates/staging-example-com/request')
   await app.getText('Request failed').waitFor()
   await app.capture('certificate-request-failed')
@@ -73,6 +123,9 @@ test('certificate import', async ({ app, page }) => {
   await app.signIn(`${VAULT_URL}/import-certificate`)
   await app.getText('Choose file').waitFor()
   await app.capture('certificate-import')
+  await chooseFile(page, getFixturePath('certificate-only.pem'), () => app.press('Choose file'))
+  await app.getText('This file has no private key').waitFor()
+  await app.capture('certificate-import-refused')
   await chooseFile(page, getFixturePath('rsa-chain.pfx'), () => app.press('Choose file'))
   await app.typeText('File password', 'incorrect')
   await app.press('Open file')
@@ -80,6 +133,12 @@ test('certificate import', async ({ app, page }) => {
   await app.typeText('File password', 'Test-Passw0rd')
   await app.press('Open file')
   await app.capture('certificate-import-summary')
+  await app.typeText('Name', 'api-example-com')
+  await app.capture('certificate-import-version')
+  await app.typeText('Name', LONG_NAME)
+  await app.press('Import')
+  await app.getText('Export public').waitFor()
+  await app.capture('certificate-long-name')
 })
 
 test('certificate issuers and contacts', async ({ app }) => {
@@ -94,4 +153,14 @@ test('certificate issuers and contacts', async ({ app }) => {
   await app.press('Add contact')
   await app.typeText('E-mail', 'pki@example.com')
   await app.capture('certificate-contact')
+  await app.typeText('Name', 'PKI team')
+  await addFault(app, { type: 'slow', delayMs: 2000, count: 1 })
+  await app.press('Save')
+  await app.capture('certificate-contact-saving')
+  await app.getText('PKI team').waitFor()
+  await app.capture('certificate-contacts')
+  await addFault(app, { type: 'forbidden' })
+  await app.pressRow('PKI team')
+  await app.getText('Your role lacks permission for this action').waitFor()
+  await app.capture('certificate-contact-forbidden')
 })
