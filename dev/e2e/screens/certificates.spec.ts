@@ -159,6 +159,7 @@ test('certificate issuers and contacts', async ({ app }) => {
   await app.capture('certificate-contact-saving')
   await app.getText('PKI team').waitFor()
   await app.capture('certificate-contacts')
+  await app.getText('Saved the contact').waitFor({ state: 'hidden' })
   await addFault(app, { type: 'forbidden' })
   await app.pressRow('PKI team')
   await app.getText('Your role lacks permission for this action').waitFor()

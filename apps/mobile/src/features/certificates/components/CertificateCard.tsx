@@ -21,6 +21,11 @@ interface CertificateCardProps {
   caption: string
 }
 
+/** A zero-width space lets a host name wrap between its labels, not inside one. */
+function allowBreaksAfterDots(text: string): string {
+  return text.replaceAll('.', '.\u200B')
+}
+
 /** The app's dial motif as a seal in the card's corner. */
 function Seal({ color }: { color: ColorName }): ReactNode {
   const stroke = useColors()[color]
@@ -59,7 +64,7 @@ export function CertificateCard({ label, title, caption }: CertificateCardProps)
       </XStack>
       <YStack>
         <Text variant="heading" color={color}>
-          {title}
+          {allowBreaksAfterDots(title)}
         </Text>
         <Text variant="caption" color={color}>
           {caption}
