@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { MIN_TOUCH_SIZE } from '../theme/tamaguiConfig'
 
 /** A longer title, such as an item name of up to 127 characters, gets the smaller heading size. */
 const MAX_LARGE_TITLE_LENGTH = 40
+/** In a narrower window a pane is as wide as a phone, and a title beside actions has room for few large characters. */
+const SPACIOUS_WINDOW_WIDTH = 960
+const MAX_LARGE_TITLE_LENGTH_BESIDE_ACTIONS = 13
 
 interface PageTitleProps {
   title: string
@@ -12,13 +16,22 @@ interface PageTitleProps {
   actions?: ReactNode
   /** Keeps the height of a row with actions, so that the titles of adjacent panes and of all tabs align. */
   isTopRow?: boolean
+  /** For a title that does not scroll away, so that it cannot fill the screen. */
+  maxLineCount?: number
 }
 
-export function PageTitle({ title, subtitle, actions, isTopRow }: PageTitleProps): ReactNode {
+export function PageTitle({ title, subtitle, actions, isTopRow, maxLineCount }: PageTitleProps): ReactNode {
+  const isCrowded = useWindowDimensions().width < SPACIOUS_WINDOW_WIDTH && actions !== undefined
+  const maxLargeLength = isCrowded ? MAX_LARGE_TITLE_LENGTH_BESIDE_ACTIONS : MAX_LARGE_TITLE_LENGTH
   return (
     <YStack gap={isTopRow ? 0 : '0.5'}>
       <XStack gap="3" minH={isTopRow ? MIN_TOUCH_SIZE : undefined}>
-        <Text fill variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+        <Text
+          fill
+          variant={title.length > maxLargeLength ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={maxLineCount}
+        >
           {title}
         </Text>
         {actions ? <XStack gap="3">{actions}</XStack> : null}

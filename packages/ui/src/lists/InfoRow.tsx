@@ -17,7 +17,9 @@ interface InfoRowProps {
 
 export function InfoRow({ label, children, isMonospace, action }: InfoRowProps): ReactNode {
   const isText = typeof children === 'string'
-  const isStacked = useIsLargeText() || (isText && children.length > MAX_INLINE_LENGTH)
+  // An action takes about as much room as a typical label.
+  const maxValueLength = MAX_INLINE_LENGTH - (action ? label.length : 0)
+  const isStacked = useIsLargeText() || (isText && children.length > maxValueLength)
   const Layout = isStacked ? YStack : XStack
 
   return (

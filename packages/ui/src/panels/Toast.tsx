@@ -3,8 +3,9 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert'
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
 import XIcon from 'lucide-react-native/icons/x'
 import { createContext, type ReactNode, use, useEffect, useState } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
-import Animated, { FadeInUp } from 'react-native-reanimated'
+import { useWindowDimensions, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { TextButton } from '../base/Button'
 import { Icon } from '../base/Icon'
@@ -13,12 +14,14 @@ import { XStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { useAnnouncement } from '../base/useAnnouncement'
 import type { LabeledAction } from '../content/MessageBox'
-import { useIsLargeText } from '../layout/windowSize'
+import { useIsLargeText, useIsWide } from '../layout/windowSize'
 import { PAGE_MARGIN } from '../theme/tamaguiConfig'
 
 const SHORT_DURATION_MS = 3500
 const LONG_DURATION_MS = 8000
 const MAX_TOAST_WIDTH = 520
+/** Clears a page's footer. */
+const BOTTOM_MARGIN = 92
 
 export interface ToastOptions {
   message: string
@@ -36,20 +39,27 @@ export function useToast(): ShowToast {
   return showToast
 }
 
-const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-})
+const containerStyle = {
+  position: 'absolute',
+  left: PAGE_MARGIN,
+  right: PAGE_MARGIN,
+  pointerEvents: 'box-none',
+} as const
 
-/** At the top, because the keyboard and sheets cover the bottom of the screen. */
+/** On a phone, sheets fill the bottom of the screen. On a tablet, the top centre holds the detail pane's Back button. */
+function ToastPosition({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets()
+  return useIsWide() ? (
+    <KeyboardStickyView style={[containerStyle, { bottom: insets.bottom + BOTTOM_MARGIN, alignItems: 'flex-start' }]}>
+      {children}
+    </KeyboardStickyView>
+  ) : (
+    <View style={[containerStyle, { top: insets.top + 10, alignItems: 'center' }]}>{children}</View>
+  )
+}
+
 function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastOptions; onClose(): void }): ReactNode {
   const { t } = useLingui()
-  const insets = useSafeAreaInsets()
   const maxWidth = Math.min(useWindowDimensions().width - 2 * PAGE_MARGIN, MAX_TOAST_WIDTH)
   const isLargeText = useIsLargeText()
   useAnnouncement(message)
@@ -60,7 +70,7 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
   }
 
   return (
-    <Animated.View entering={FadeInUp.duration(160)} style={[styles.container, { top: insets.top + 10 }]}>
+    <Animated.View entering={FadeIn.duration(160)} style={{ pointerEvents: 'box-none' }}>
       <XStack
         role="status"
         pointerEvents={action ? 'auto' : 'none'}
@@ -98,7 +108,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast toast={toast} onClose={() => setToast(null)} />}
+      {toast && (
+        <ToastPosition>
+          <Toast toast={toast} onClose={() => setToast(null)} />
+        </ToastPosition>
+      )}
     </ToastContext>
   )
 }

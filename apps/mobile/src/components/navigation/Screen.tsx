@@ -43,6 +43,7 @@ export function Screen({
       subtitle={subtitle}
       actions={hasBackButton ? undefined : actions}
       isTopRow={!hasBackButton}
+      maxLineCount={isTitleFixed ? 3 : undefined}
     />
   )
 
