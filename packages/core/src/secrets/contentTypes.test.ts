@@ -15,6 +15,7 @@ test.each([
   ['AccountKey=c2FtcGxl==', ['c2FtcGxl==']],
   ['Password="a;b";User=c', ['"a;b"', 'c']],
   ['Pwd={a;b};Uid=', ['{a;b}', '']],
+  ['Pwd={a;Driver={b}', ['{a', '{b}']],
 ])('the connection string %s has the values %j', (text, values) => {
   expect(parseConnectionString(text).map(({ value }) => value)).toEqual(values)
 })

@@ -30,7 +30,9 @@ export interface ConnectionStringPart {
 
 /** Returns null unless `text` is `key=value` pairs separated by `;`. A quoted or braced value may contain `;`. */
 export function parseConnectionString(text: string): ConnectionStringPart[] | null {
-  const pairPattern = /([^=;]+)=(\s*(?:"(?:[^"]|"")*"|'(?:[^']|'')*'|\{(?:[^}]|\}\})*\})\s*|[^;]*)(?:;[;\s]*|$)/y
+  // A braced value never spans the next `={`, so that unclosed braces cost linear time.
+  const pairPattern =
+    /([^=;]+)=(\s*(?:"(?:[^"]|"")*"|'(?:[^']|'')*'|\{(?:[^}=]|=(?!\s*\{)|\}\})*\})\s*|[^;]*)(?:;[;\s]*|$)/y
   const parts: ConnectionStringPart[] = []
   while (pairPattern.lastIndex < text.length) {
     const [, key = '', value = ''] = pairPattern.exec(text) ?? []
