@@ -26,19 +26,20 @@ test('an account without vaults', async ({ app }) => {
   await app.capture('vaults-empty')
 })
 
-test('a vault list that is slow and then fails', async ({ app }) => {
+test('a vault list that fails and then loads slowly', async ({ app }) => {
   await app.open('/sign-in')
   await app.press('Continue')
-  await app.controlFakes(({ clouds }) => clouds.commercial.faults.add({ type: 'slow', delayMs: 8000 }))
+  await app.controlFakes(({ clouds }) => clouds.commercial.faults.add({ type: 'forbidden' }))
   await app.press('Full account')
-  await expect(app.getText('Still waiting for Azure…')).toBeVisible()
-  await app.capture('vaults-loading')
-  await app.controlFakes(({ clouds: { commercial } }) => {
-    commercial.faults.clear()
-    commercial.faults.add({ type: 'forbidden' })
-  })
   await expect(app.getText('Your role lacks permission for this action')).toBeVisible()
   await app.capture('vaults-error')
+  await app.controlFakes(({ clouds: { commercial } }) => {
+    commercial.faults.clear()
+    commercial.faults.add({ type: 'timeout' })
+  })
+  await app.press('Try again')
+  await expect(app.getText('Still waiting for Azure…')).toBeVisible()
+  await app.capture('vaults-loading')
 })
 
 test('a vault without keys', async ({ app }) => {
