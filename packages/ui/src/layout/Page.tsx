@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react'
-import { RefreshControl } from 'react-native'
+import { type ReactNode, useEffect, useState } from 'react'
+import { Keyboard, RefreshControl } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ButtonRow } from '../base/ButtonRow'
@@ -47,16 +47,31 @@ export interface PageProps {
   isScrollable?: boolean
   /** Lifts the limit on the content's width, for content that has columns of its own. */
   isFullWidth?: boolean
+  /** Makes the content ignore input, as during a save, which would otherwise lose the edits made meanwhile. */
+  isInert?: boolean
   onRefresh?(): Promise<unknown>
   children: ReactNode
 }
 
-export function Page({ header, footer, isScrollable = true, isFullWidth, onRefresh, children }: PageProps): ReactNode {
+export function Page({
+  header,
+  footer,
+  isScrollable = true,
+  isFullWidth,
+  isInert,
+  onRefresh,
+  children,
+}: PageProps): ReactNode {
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
   const refreshControl = useRefreshControl(onRefresh)
   const columnStyle = isFullWidth ? undefined : contentColumnStyle
+  const inertStyle = isInert ? ({ pointerEvents: 'none' } as const) : undefined
   const paddingBottom = PAGE_MARGIN + (footer ? 0 : insets.bottom)
+
+  useEffect(() => {
+    if (isInert) Keyboard.dismiss()
+  }, [isInert])
 
   return (
     <YStack flex={1} backgroundColor="background" pt={insets.top} pl={insets.left} pr={insets.right}>
@@ -68,12 +83,16 @@ export function Page({ header, footer, isScrollable = true, isFullWidth, onRefre
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl && <RefreshControl {...refreshControl} />}
-          contentContainerStyle={[columnStyle, { flexGrow: 1, gap: 16, paddingHorizontal: PAGE_MARGIN, paddingBottom }]}
+          contentContainerStyle={[
+            columnStyle,
+            inertStyle,
+            { flexGrow: 1, gap: 16, paddingHorizontal: PAGE_MARGIN, paddingBottom },
+          ]}
         >
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <YStack flex={1} style={columnStyle}>
+        <YStack flex={1} style={[columnStyle, inertStyle]}>
           {children}
         </YStack>
       )}

@@ -27,6 +27,7 @@ export function FormScreen({ submitLabel, onSubmit, save, notice, ...screenProps
     <Screen
       accessory={notice ?? <ActionNotice action={{ ...save, retry }} />}
       footer={<WriteButton label={submitLabel} isLoading={save.isPending} onPress={onSubmit} />}
+      isInert={save.isPending}
       {...screenProps}
     />
   )

@@ -92,7 +92,7 @@ export function WizardScreen({
   return (
     <YStack flex={1}>
       {/* The key resets the scroll position for each step. */}
-      <Page key={stepIndex} header={header} footer={footer}>
+      <Page key={stepIndex} header={header} footer={footer} isInert={isWrite && nextProps.isLoading}>
         <Animated.View entering={animation?.duration(TRANSITION_DURATION_MS)}>
           <YStack gap="4">
             <YStack>

@@ -97,6 +97,7 @@ export function ImportCertificateScreen({ vault }: { vault: KnownVault }): React
       subtitle={t`Into ${vaultName}`}
       accessory={renderNotice()}
       footer={renderButton()}
+      isInert={save.isPending}
     >
       {file && (
         <FileRow

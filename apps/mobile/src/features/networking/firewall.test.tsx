@@ -1,5 +1,5 @@
 import { getVault, isWriteRequest } from '@keystow/fake-cloud'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { advanceTime, press, pressRow, typeText } from '../../../tests/support/interactions'
 import { createTestEnvironment, renderApp } from '../../../tests/support/renderApp'
 
@@ -115,6 +115,16 @@ describe('the firewall editor', () => {
 
     expect(await screen.findByText('The firewall blocks this phone')).toBeOnTheScreen()
     expect(await screen.findByText('Only trusted Microsoft services can reach this vault.')).toBeOnTheScreen()
+  })
+
+  test('does not save past an address that was typed and not added', async () => {
+    await renderApp({ url: FIREWALL_URL })
+    await addAddresses('203.0.113.9')
+    await addAddresses('203.0.113.10, not-an-address')
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Review 1 change' }))
+
+    expect(await screen.findByText(/Add or clear them first/)).toBeOnTheScreen()
   })
 
   test('keeps the draft after a refused save', async () => {

@@ -99,6 +99,7 @@ function ConnectionEditor({ vault, connection }: { vault: Vault; connection: End
     <Screen
       title={name}
       subtitle={t`Private endpoint of ${vaultName}`}
+      isInert={save.isPending}
       actions={
         <IconButton
           icon={TrashIcon}

@@ -1,6 +1,6 @@
 import type { Vault } from '@keystow/core'
 import { countFirewallChanges, diffNetworkRules, type NetworkRules } from '@keystow/core/network'
-import { TabStrip } from '@keystow/ui'
+import { TabStrip, useToast } from '@keystow/ui'
 import { plural, t } from '@lingui/core/macro'
 import { type ReactNode, useState } from 'react'
 import { ActionNotice, RequestFallback } from '../../../components/errors/ErrorViews'
@@ -17,6 +17,7 @@ import { useFirewallSave } from './useFirewallSave'
 type FirewallTab = 'access' | 'addresses' | 'subnets'
 
 function FirewallEditor({ vault, savedRules }: { vault: Vault; savedRules: NetworkRules }): ReactNode {
+  const showToast = useToast()
   const [tab, setTab] = useState<FirewallTab>('access')
   const [rules, setRules] = useState(savedRules)
   const [addressText, setAddressText] = useState('')
@@ -27,6 +28,12 @@ function FirewallEditor({ vault, savedRules }: { vault: Vault; savedRules: Netwo
   const changeCount = countFirewallChanges(change) + serviceEndpointSubnetIds.length
   const leaveScreen = useDiscardGuard(changeCount > 0 || addressText !== '')
   const save = useFirewallSave(vault, { savedRules, change, serviceEndpointSubnetIds }, leaveScreen)
+
+  function reviewChanges(): unknown {
+    if (addressText.trim() === '') return save.review()
+    setTab('addresses')
+    return showToast({ message: t`You typed addresses under Add addresses. Add or clear them first.`, isError: true })
+  }
 
   const ipRuleCount = rules.ipRules.length
   const subnetCount = rules.vnetRuleIds.length
@@ -41,6 +48,7 @@ function FirewallEditor({ vault, savedRules }: { vault: Vault; savedRules: Netwo
       title={t`Firewall`}
       subtitle={vault.name}
       isScrollable={false}
+      isInert={save.isPending}
       accessory={
         <>
           <TabStrip<FirewallTab> tabs={tabs} value={tab} onChange={setTab} />
@@ -56,7 +64,7 @@ function FirewallEditor({ vault, savedRules }: { vault: Vault; savedRules: Netwo
           }
           isDisabled={changeCount === 0}
           isLoading={save.isPending}
-          onPress={save.review}
+          onPress={reviewChanges}
         />
       }
     >
