@@ -96,7 +96,7 @@ export function DeletedEntryRow({
         </XStack>
       )}
       {progress.status === 'failed' && (
-        <YStack px="3.5" pb="2">
+        <YStack px="3.5" pt="1" pb="2">
           <ErrorNotice error={progress.error} onRetry={() => actions[progress.action](entry)} />
         </YStack>
       )}
