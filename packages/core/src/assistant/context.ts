@@ -1,8 +1,9 @@
 import dayjs from 'dayjs'
+import { createExpiryReport } from '../expiry/expiryReport'
 import { type ItemKind, isPendingCertificate, type VaultItem } from '../model/item'
 import { hasVaultResource, type KnownVault, type Tags, type Vault } from '../model/vault'
 import type { FactSources, Facts, InventoryFacts } from './engine/findFacts'
-import type { Clause, InventoryQuery } from './engine/query'
+import type { InventoryQuery } from './engine/query'
 import { type GroupCount, runQuery } from './engine/runQuery'
 
 const MAX_CONTEXT_ROW_COUNT = 12
@@ -42,13 +43,11 @@ export interface AssistantContext {
   unreadVaults?: string[]
 }
 
-const TOTAL_CLAUSES: Record<string, Clause[]> = {
-  secrets: [[{ field: 'kind', kind: 'secret', isNegated: false }]],
-  keys: [[{ field: 'kind', kind: 'key', isNegated: false }]],
-  certificates: [[{ field: 'kind', kind: 'certificate', isNegated: false }]],
-  expired: [[{ field: 'expired', isNegated: false }]],
-  disabled: [[{ field: 'enabled', isNegated: true }]],
-  withoutExpiry: [[{ field: 'hasExpiry', isNegated: true }]],
+const ITEMS_BY_KIND: InventoryQuery = {
+  subject: 'items',
+  vaultClauses: [],
+  itemClauses: [],
+  grouping: { field: 'kind' },
 }
 
 function formatDay(time: number): string {
@@ -94,13 +93,19 @@ function getInventoryRows({ query, items, vaults, groups, groupCount, matchCount
 }
 
 function countTotals({ inventory, now }: FactSources): Partial<AssistantContext> {
-  const query: InventoryQuery = { subject: 'items', vaultClauses: [], itemClauses: [], grouping: null }
-  const itemCounts = Object.entries(TOTAL_CLAUSES).map(([name, itemClauses]) => [
-    name,
-    runQuery({ ...query, itemClauses }, inventory, now).matchCount,
-  ])
-  const totals = { vaults: inventory.vaults.size, ...Object.fromEntries(itemCounts) }
-  return { totals, ...summarizeCoverage(runQuery(query, inventory, now)) }
+  const result = runQuery(ITEMS_BY_KIND, inventory, now)
+  const countKind = (kind: ItemKind): number => result.groups.find(({ key }) => key === kind)?.itemCount ?? 0
+  const { expired, disabled, noExpiry } = createExpiryReport(inventory, now, []).counts
+  const totals = {
+    vaults: inventory.vaults.size,
+    secrets: countKind('secret'),
+    keys: countKind('key'),
+    certificates: countKind('certificate'),
+    expired,
+    disabled,
+    withoutExpiry: noExpiry,
+  }
+  return { totals, ...summarizeCoverage(result) }
 }
 
 /** `answer` is the query engine's wording of `facts`. The result's size does not depend on the inventory's. */
