@@ -79,6 +79,23 @@ describe('detail', () => {
     expect(getVersions(cloud, 'kv-identity-prod', 'token-signing')).toHaveLength(3)
   })
 
+  test('a rotation long after an unconfirmed one adds a version of its own', async () => {
+    const { cloud } = await renderApp({ url: '/vaults/kv-identity-prod/keys/token-signing' })
+    const countVersions = () => getVersions(cloud, 'kv-identity-prod', 'token-signing').length
+    cloud.faults.add({ type: 'lostResponse', count: 1, matches: isWriteRequest })
+    cloud.faults.add({ type: 'serverError', count: 1, matches: () => countVersions() === 3 })
+    await press('Rotate now')
+    await press('Rotate')
+    await advanceTime(16 * 60_000)
+    await screen.findByText(/may or may not have gone through/)
+
+    await press('Rotate now')
+    await press('Rotate')
+
+    expect(await screen.findByText(/^Rotated to version/)).toBeOnTheScreen()
+    expect(countVersions()).toBe(4)
+  })
+
   test("a rotation's failure replaces an earlier deletion's", async () => {
     const { cloud } = await renderApp({ url: '/vaults/kv-identity-prod/keys/token-signing' })
     cloud.faults.add({ type: 'forbidden', matches: ({ method }) => method === 'DELETE' })

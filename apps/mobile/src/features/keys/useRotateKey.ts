@@ -9,13 +9,18 @@ import type { AccountScope } from '../../stores/accountScope'
 import { recordCurrentVersion } from '../../stores/currentVersions'
 import { useScope } from '../../stores/useScope'
 
+/** After this long, Rotate means a new rotation and not a repeat of an unconfirmed one. */
+const REPEAT_PERIOD_MS = 15 * 60_000
+
 /** By item key. They outlive the screen, so that reopening it during or after a timeout cannot rotate a second time. */
-const getRotators = memoizeByOwner((_scope: AccountScope) => new Map<string, RotateKey>())
+const getRotators = memoizeByOwner((_scope: AccountScope) => new Map<string, { rotate: RotateKey; usedAt: number }>())
 
 function rotateKey(scope: AccountScope, { vault, item }: ItemScreenProps): Promise<ItemVersion> {
-  const rotators = getRotators(scope)
-  const rotate = rotators.get(getItemKey(item)) ?? createKeyRotator(scope.api, vault, item.name)
-  rotators.set(getItemKey(item), rotate)
+  const now = scope.services.clock.getMonotonicTime()
+  const previous = getRotators(scope).get(getItemKey(item))
+  const isRepeat = previous !== undefined && now - previous.usedAt < REPEAT_PERIOD_MS
+  const rotate = isRepeat ? previous.rotate : createKeyRotator(scope.api, vault, item.name)
+  getRotators(scope).set(getItemKey(item), { rotate, usedAt: now })
   return rotate()
 }
 
