@@ -77,7 +77,7 @@ export function VaultsHero({ accountButton }: { accountButton: ReactNode }): Rea
   const subtitle = coverageText ? joinDetails(coverageText, statusText) : joinDetails(emptyListText)
 
   return (
-    <YStack gap="3" px={PAGE_MARGIN} pt={insets.top + 12} pb="9">
+    <YStack gap="3" px={PAGE_MARGIN} pt={insets.top + (isWide ? PAGE_MARGIN : 12)} pb="9">
       <HeroBackground />
       <XStack justify="space-between" gap="3">
         {accountButton}
