@@ -52,6 +52,8 @@ export interface ItemsApi {
   listVersions(vault: VaultAddress, item: ItemTarget, options?: RequestOptions): AsyncIterable<ItemVersion[]>
   /** Returns any one version, or null when no live item has the name. */
   findAnyVersion(vault: VaultAddress, item: ItemTarget, options?: RequestOptions): Promise<ItemVersion | null>
+  /** Returns the current version's metadata, or null when no live item has the name. It reads the list up to the name. */
+  findCurrent(vault: VaultAddress, item: ItemTarget, options?: RequestOptions): Promise<VaultItem | null>
   /** Changes the current version unless `item.version` names another. */
   update(
     vault: VaultAddress,
@@ -86,12 +88,16 @@ export function createItemsApi(client: AzureClient): ItemsApi {
     return body && toDeletedItem(vault, item.kind, body)
   }
 
-  async function isLive(vault: VaultAddress, item: ItemTarget, options: RequestOptions): Promise<boolean> {
+  async function isLive(vault: VaultAddress, item: ItemTarget, options?: RequestOptions): Promise<boolean> {
     return (await api.findAnyVersion(vault, item, options)) !== null
   }
 
   /** Only the list has the current version's metadata without a secret's value. */
-  async function findLive(vault: VaultAddress, item: ItemTarget, options: RequestOptions): Promise<VaultItem | null> {
+  async function findCurrent(
+    vault: VaultAddress,
+    item: ItemTarget,
+    options?: RequestOptions
+  ): Promise<VaultItem | null> {
     if (!(await isLive(vault, item, options))) return null
     for await (const page of api.list(vault, item.kind, options)) {
       const listedItem = page.find(({ name }) => isSameName(name, item.name))
@@ -123,6 +129,8 @@ export function createItemsApi(client: AzureClient): ItemsApi {
       return catchNotFound(findFirstVersion())
     },
 
+    findCurrent,
+
     async update(vault, item, changes) {
       const path = getItemPath(item) + encodePath`/${item.version ?? ''}`
       const request = buildVaultRequest(vault, 'PATCH', path, { body: toAttributeChangesBody(changes) })
@@ -149,7 +157,7 @@ export function createItemsApi(client: AzureClient): ItemsApi {
       const recoveredItem = await runRecovery(
         {
           recover: async () => toVaultItem(vault, item.kind, await client.fetchJson(request, itemBodySchema)),
-          findLive: () => findLive(vault, item, { signal }),
+          findLive: () => findCurrent(vault, item, { signal }),
         },
         signal
       )

@@ -1,21 +1,8 @@
 import type { VaultApi } from '../api/vaultApi'
 import { runConfirmedWrite } from '../http/writeOnce'
+import { applyTagEdit, type TagEdit } from '../model/tagEdit'
 import type { Tags, Vault } from '../model/vault'
 import type { ResourceReference } from './vaultResource'
-
-export interface TagEdit {
-  /** The tags that the user started from. */
-  original: Tags
-  edited: Tags
-}
-
-function applyTagEdit(current: Tags, { original, edited }: TagEdit): Tags {
-  const isRemoved = (name: string): boolean => Object.hasOwn(original, name) && !Object.hasOwn(edited, name)
-  return Object.fromEntries([
-    ...Object.entries(current).filter(([name]) => !isRemoved(name)),
-    ...Object.entries(edited).filter(([name, value]) => original[name] !== value),
-  ])
-}
 
 function hasSameTags(first: Tags, second: Tags): boolean {
   const entries = Object.entries(first)

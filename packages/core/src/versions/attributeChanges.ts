@@ -1,5 +1,7 @@
-import type { ItemAttributes } from '../model/item'
-import type { Tags } from '../model/vault'
+import type { VaultApi } from '../api/vaultApi'
+import type { ItemAttributes, ItemVersion, VaultItem } from '../model/item'
+import { applyTagEdit } from '../model/tagEdit'
+import type { Tags, VaultAddress } from '../model/vault'
 
 const DATE_NAMES = ['expires', 'notBefore'] as const
 export type DateName = (typeof DATE_NAMES)[number]
@@ -20,6 +22,22 @@ export function getAttributeChanges(before: ItemAttributes, after: ItemAttribute
     ...(after.notBefore !== before.notBefore && { notBefore: after.notBefore }),
     ...(Object.keys({ ...removed, ...added }).length > 0 && { tags: after.tags }),
   }
+}
+
+/** Applies `changes` to the current version. A PATCH replaces all tags, so a tag edit is applied to freshly read ones. */
+export async function saveAttributeChanges(
+  { items }: VaultApi,
+  vault: VaultAddress,
+  { kind, name, tags: original }: VaultItem,
+  changes: Partial<ItemAttributes>
+): Promise<ItemVersion> {
+  const target = { kind, name }
+  if (!changes.tags) return items.update(vault, target, changes)
+  const currentTags = (await items.findCurrent(vault, target))?.tags ?? original
+  return items.update(vault, target, {
+    ...changes,
+    tags: applyTagEdit(currentTags, { original, edited: changes.tags }),
+  })
 }
 
 /** Returns the dates that `changes` removes and `result` still has. Azure does not document that null removes a date. */

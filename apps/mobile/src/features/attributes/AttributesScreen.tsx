@@ -1,4 +1,4 @@
-import { type DateName, findRetainedDates, getAttributeChanges } from '@keystow/core/versions'
+import { type DateName, findRetainedDates, getAttributeChanges, saveAttributeChanges } from '@keystow/core/versions'
 import { MessageBox, useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
@@ -39,8 +39,7 @@ export function AttributesScreen({ vault, item }: ItemScreenProps): ReactNode {
     const changes = getAttributeChanges(savedItem, fromAttributeValues(values))
     if (Object.keys(changes).length === 0) return leaveScreen()
 
-    // `item` may name a version that is no longer the current one.
-    const result = await scope.api.items.update(vault, { kind: item.kind, name }, changes)
+    const result = await saveAttributeChanges(scope.api, vault, savedItem, changes)
     recordCurrentVersion(scope, result)
     const dateNames = findRetainedDates(changes, result)
     if (dateNames.length > 0) {

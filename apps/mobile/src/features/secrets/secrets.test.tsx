@@ -133,6 +133,18 @@ describe('the attributes screen', () => {
     expect(device.userAuthentication.prompts).toEqual([])
   })
 
+  test('keeps a tag that a colleague adds during the edit', async () => {
+    const { cloud } = await renderApp({ url: `${VAULT_URL}/attributes?kind=secret&name=orders-db-connection` })
+    await typeText('Value of tag 1', 'staging')
+    const version = getVersions(cloud, 'orders-db-connection').at(-1)
+    version.tags = { ...version.tags, owner: 'checkout' }
+
+    await press('Save')
+
+    await screen.findByText('Saved orders-db-connection')
+    expect(version.tags).toEqual({ env: 'staging', team: 'orders', owner: 'checkout' })
+  })
+
   test('offers a new version without a date that Azure kept', async () => {
     const environment = createTestEnvironment({
       fetch: (requestUrl, init) =>
