@@ -56,6 +56,15 @@ test('a draft survives a change between the wide and the narrow layout', async (
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('pager-token')
 })
 
+test("the vault list's search text survives a change between the wide and the narrow layout", async () => {
+  await renderApp({ window: TABLET_WINDOW })
+  await typeText('Search vaults', 'sandbox')
+
+  await act(() => Dimensions.set({ window: PHONE_WINDOW }))
+
+  expect(screen.getByLabelText('Search vaults')).toHaveDisplayValue('sandbox')
+})
+
 test('on a tablet, discarding a draft opens the selected vault', async () => {
   await renderApp({ window: TABLET_WINDOW, url: '/vaults/kv-sandbox-dev/new-secret' })
   await typeText('Name', 'pager-token')

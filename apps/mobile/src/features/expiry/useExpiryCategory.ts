@@ -1,15 +1,9 @@
-import { memoizeByOwner } from '@keystow/core'
 import type { ExpiryCategory } from '@keystow/core/expiry'
-import { useStore } from 'zustand'
-import { createStore } from 'zustand/vanilla'
-import type { AccountScope } from '../../stores/accountScope'
-import { useScope } from '../../stores/useScope'
+import { defineScopeState, useScopeState } from '../../stores/scopeState'
 
-// Not component state, because a tablet's two panes share it, and it must survive a rotation that remounts them.
-const getCategoryStore = memoizeByOwner((_scope: AccountScope) => createStore<ExpiryCategory>(() => 'due'))
+const categoryState = defineScopeState<ExpiryCategory>('due')
 
-/** The list that the Expiry tab shows. */
+/** The list that the Expiry tab shows. A tablet's two panes share it. */
 export function useExpiryCategory(): [ExpiryCategory, (category: ExpiryCategory) => void] {
-  const store = getCategoryStore(useScope())
-  return [useStore(store), (category) => store.setState(category)]
+  return useScopeState(categoryState)
 }

@@ -1,9 +1,5 @@
-import { memoizeByOwner } from '@keystow/core'
 import type { ItemStatus, ResultType } from '@keystow/core/search'
-import { useStore } from 'zustand'
-import { createStore } from 'zustand/vanilla'
-import type { AccountScope } from '../../stores/accountScope'
-import { useScope } from '../../stores/useScope'
+import { defineScopeState, useScopeState } from '../../stores/scopeState'
 
 export const PAGE_SIZE = 50
 
@@ -14,13 +10,15 @@ export interface SearchForm {
   limit: number
 }
 
-// Not component state, because rotating a tablet can move the screen between the list pane and the navigator.
-const getSearchFormStore = memoizeByOwner((_scope: AccountScope) =>
-  createStore<SearchForm>(() => ({ queryText: '', type: undefined, status: undefined, limit: PAGE_SIZE }))
-)
+const formState = defineScopeState<SearchForm>({
+  queryText: '',
+  type: undefined,
+  status: undefined,
+  limit: PAGE_SIZE,
+})
 
 /** A change that does not set `limit` returns to the first page. */
 export function useSearchForm(): [SearchForm, (changes: Partial<SearchForm>) => void] {
-  const store = getSearchFormStore(useScope())
-  return [useStore(store), (changes) => store.setState({ limit: PAGE_SIZE, ...changes })]
+  const [form, setForm] = useScopeState(formState)
+  return [form, (changes) => setForm((current) => ({ ...current, limit: PAGE_SIZE, ...changes }))]
 }

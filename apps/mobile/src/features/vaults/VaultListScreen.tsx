@@ -6,18 +6,21 @@ import { useGlobalSearchParams } from 'expo-router'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import SearchXIcon from 'lucide-react-native/icons/search-x'
 import VaultIcon from 'lucide-react-native/icons/vault'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ErrorState, LoadingState } from '../../components/errors/ErrorViews'
 import { joinDetails } from '../../components/format/labels'
 import { WriteButton } from '../../components/navigation/FormScreen'
 import { useOpenScreen } from '../../components/navigation/navigation'
 import { VaultRow } from '../../components/vaults/VaultRow'
+import { defineScopeState, useScopeState } from '../../stores/scopeState'
 import { useInventory } from '../../stores/useInventory'
 import { useIsOffline, useScope } from '../../stores/useScope'
 import { CacheFailureNotice, DiscoveryNotices } from './components/DiscoveryNotices'
 import { NotSavedState } from './components/NotSavedState'
 import { VaultListPaneHeader, VaultsHero } from './components/VaultListHeader'
+
+const queryTextState = defineScopeState('')
 
 function groupBySubscription(
   vaults: readonly KnownVault[],
@@ -81,7 +84,7 @@ export function VaultListScreen({ accountButton, notice }: VaultListScreenProps)
   const openVaultName = useGlobalSearchParams<{ vault?: string }>().vault
   const vaults = useInventory((state) => state.vaults)
   const subscriptions = useInventory((state) => state.subscriptions)
-  const [queryText, setQueryText] = useState('')
+  const [queryText, setQueryText] = useScopeState(queryTextState)
   const matchingVaults = filterByName([...vaults.values()], queryText)
 
   const header = (
