@@ -16,7 +16,7 @@ test('vault list and detail', async ({ app }) => {
   await app.press('More actions')
   await app.capture('vault-menu')
   await app.open('/vaults/kv-data-prod')
-  await expect(app.getText('The firewall blocks this phone')).toBeVisible()
+  await expect(app.getText('The firewall blocks this device')).toBeVisible()
   await app.capture('vault-blocked')
 })
 
@@ -94,7 +94,7 @@ test('offline', async ({ app }) => {
 
 test('offline with a vault that was never read', async ({ app }) => {
   await app.signIn('/vaults/kv-data-prod')
-  await expect(app.getText('The firewall blocks this phone')).toBeVisible()
+  await expect(app.getText('The firewall blocks this device')).toBeVisible()
   await app.controlFakes(({ device }) => device.connectivity.setOffline(true))
   await app.capture('vault-not-saved')
 })

@@ -60,7 +60,7 @@ const ERROR_TEXTS: Record<VaultErrorKind, ErrorText> = {
   },
   firewall: {
     icon: ShieldAlertIcon,
-    title: msg`The firewall blocks this phone`,
+    title: msg`The firewall blocks this device`,
     message: msg`This vault accepts listed networks only.`,
   },
   privateOnly: {

@@ -48,7 +48,7 @@ test('the selection of a vault that cannot be read names the cause', async () =>
 
   await pressRow('Choose items')
 
-  expect(await screen.findByText('The firewall blocks this phone')).toBeOnTheScreen()
+  expect(await screen.findByText('The firewall blocks this device')).toBeOnTheScreen()
 })
 
 test('a short passphrase is refused at its field', async () => {

@@ -109,11 +109,11 @@ describe('the firewall editor', () => {
     await pressRow('Firewall')
     await press(/^Deny/, 'radio')
     await press('Review 1 change')
-    await screen.findByText('This blocks this phone')
+    await screen.findByText('This blocks this device')
 
     await press('Save')
 
-    expect(await screen.findByText('The firewall blocks this phone')).toBeOnTheScreen()
+    expect(await screen.findByText('The firewall blocks this device')).toBeOnTheScreen()
     expect(await screen.findByText('Only trusted Microsoft services can reach this vault.')).toBeOnTheScreen()
   })
 

@@ -16,7 +16,7 @@ import { useAllowAddress } from './useAllowAddress'
 
 function UnusableAddressState({ vaultName, address }: { vaultName: string; address: string | undefined }): ReactNode {
   const message = address
-    ? t`Azure sees this phone at ${address}, but a rule needs a public IPv4 address. Switch to another network, or allow this one's subnet.`
+    ? t`Azure sees this device at ${address}, but a rule needs a public IPv4 address. Switch to another network, or allow this one's subnet.`
     : t`Azure didn't say which address it blocked. If you know it, add it in the firewall.`
   return (
     <StateView icon={ShieldAlertIcon} tone="warning" title={t`This address can't be added`} message={message}>
@@ -59,7 +59,7 @@ export function AllowAddressScreen({ vault }: { vault: Vault }): ReactNode {
           <StateView
             icon={ShieldCheckIcon}
             tone="success"
-            title={t`This phone is already allowed`}
+            title={t`This device is already allowed`}
             message={t`The firewall needs no new rule.`}
           >
             <Button label={t`Done`} onPress={goBack} />
@@ -87,7 +87,7 @@ export function AllowAddressScreen({ vault }: { vault: Vault }): ReactNode {
           isAlert
           tone="warning"
           title={t`Your address has changed`}
-          message={t`The rule for ${savedAddress} is saved, but this phone no longer uses that address.`}
+          message={t`The rule for ${savedAddress} is saved, but this device no longer uses that address.`}
         />
       )}
       <Text color="secondary">

@@ -41,7 +41,7 @@ export function useAllowAddress(vault: Vault): AllowAddressFlow {
     const result = await waitForDataAccess(api, vault, address)
     if (result.status !== 'allowed') return access.setData(result)
     void inventory.syncVault(vaultName)
-    showToast({ message: t`This phone can now reach ${vaultName}` })
+    showToast({ message: t`This device can now reach ${vaultName}` })
     if (navigation.isFocused()) goBack()
     else access.setData(result)
   })

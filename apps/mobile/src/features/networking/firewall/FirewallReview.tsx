@@ -57,15 +57,15 @@ function FirewallWarningBox({ warning, clientAddress = '' }: FirewallPreview): R
       message: t`Anyone on the internet could connect. Only roles and access policies would protect it.`,
     },
     disablesPublicAccess: {
-      title: t`This blocks this phone, unless it is on the private network`,
+      title: t`This blocks this device, unless it is on the private network`,
       message: t`Every IP rule and subnet rule stops applying. You can still undo it here.`,
     },
     blocksClient: {
-      title: t`This blocks this phone`,
+      title: t`This blocks this device`,
       message: t`No rule would cover your address, ${clientAddress}. You can still undo it here.`,
     },
     mayBlockClient: {
-      title: t`This may block this phone`,
+      title: t`This may block this device`,
       message: t`Keystow can't tell whether the remaining rules cover it. If they don't, use Allow my IP.`,
     },
   }

@@ -19,7 +19,7 @@ export function FirewallBlockedTab({ vault, clientAddress }: { vault: Vault; cli
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={{ padding: PAGE_MARGIN }}>
-        <StateView icon={ShieldAlertIcon} tone="warning" title={t`The firewall blocks this phone`} message={message} />
+        <StateView icon={ShieldAlertIcon} tone="warning" title={t`The firewall blocks this device`} message={message} />
       </ScrollView>
       <PageFooter>
         <Button variant="secondary" label={t`Try again`} onPress={() => inventory.syncVault(vault.name)} />
