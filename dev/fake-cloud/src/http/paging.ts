@@ -9,6 +9,18 @@ function buildNextLink(origin: string, url: URL, skipToken: string): string {
   return `${origin}${url.pathname}?${parameters}`
 }
 
+/** Returns the `count` lowest keys from `firstKey` on, in order. Sorting all keys for each page would dominate benchmarks. */
+function selectKeys(keys: Iterable<string>, firstKey: string, count: number): string[] {
+  const selectedKeys: string[] = []
+  for (const key of keys) {
+    const highestKey = selectedKeys[count - 1]
+    if (key < firstKey || (highestKey !== undefined && key > highestKey)) continue
+    selectedKeys.push(key)
+    selectedKeys.sort().splice(count)
+  }
+  return selectedKeys
+}
+
 /**
  * As in Azure, entries come in the order of their keys and the skip token is the next key. An entry for which `toBody`
  * returns null still takes a slot, so a page can be short or empty, and `nextLink` names the port.
@@ -23,7 +35,7 @@ export function createDataPage<Entry>(
     throw new FakeHttpError(400, 'BadParameter', `maxresults must be from 1 to ${MAX_DATA_PAGE_SIZE}.`)
   }
   const firstKey = url.searchParams.get('$skiptoken') ?? ''
-  const keys = [...entriesByKey.keys()].filter((key) => key >= firstKey).sort()
+  const keys = selectKeys(entriesByKey.keys(), firstKey, pageSize + 1)
   const nextKey = keys[pageSize]
   return {
     body: {
