@@ -12,14 +12,14 @@ export const contentColumnStyle = { width: '100%', maxWidth: 760, alignSelf: 'ce
 
 const FOCUSED_FIELD_MARGIN = 48
 
-/** Buttons fixed below the content. They stay above the keyboard. */
-export function PageFooter({
-  children,
-  onHeightChange,
-}: {
+interface PageFooterProps {
+  notice?: ReactNode
   children: ReactNode
   onHeightChange?(height: number): void
-}): ReactNode {
+}
+
+/** Buttons fixed below the content. They stay above the keyboard. */
+export function PageFooter({ notice, children, onHeightChange }: PageFooterProps): ReactNode {
   const insets = useSafeAreaInsets()
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -30,7 +30,8 @@ export function PageFooter({
         pb={insets.bottom}
         onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height - insets.bottom)}
       >
-        <YStack style={contentColumnStyle} px={PAGE_MARGIN} py="3">
+        <YStack style={contentColumnStyle} px={PAGE_MARGIN} py="3" gap="3">
+          {notice}
           <ButtonRow>{children}</ButtonRow>
         </YStack>
       </YStack>
@@ -43,6 +44,8 @@ export interface PageProps {
   header?: ReactNode
   /** One button, or an array of keyed buttons that share the row. */
   footer?: ReactNode
+  /** Fixed above the footer's buttons, such as the failure of the action that one of them started. */
+  footerNotice?: ReactNode
   /** False when the content scrolls itself, as a list does. The content then sets its own margins. */
   isScrollable?: boolean
   /** Lifts the limit on the content's width, for content that has columns of its own. */
@@ -56,6 +59,7 @@ export interface PageProps {
 export function Page({
   header,
   footer,
+  footerNotice,
   isScrollable = true,
   isFullWidth,
   isInert,
@@ -96,7 +100,11 @@ export function Page({
           {children}
         </YStack>
       )}
-      {footer ? <PageFooter onHeightChange={setFooterHeight}>{footer}</PageFooter> : null}
+      {footer ? (
+        <PageFooter notice={footerNotice} onHeightChange={setFooterHeight}>
+          {footer}
+        </PageFooter>
+      ) : null}
     </YStack>
   )
 }

@@ -17,6 +17,8 @@ const lightColors = {
   dangerTint: '#FEE9E7',
   warning: '#8A4B08',
   warningTint: '#FEF1D0',
+  /** For shapes, where the text colour would look brown. */
+  warningFill: '#C27803',
   success: '#17683A',
   successTint: '#E2F6E9',
   heroTop: '#F0F5FF',
@@ -49,6 +51,7 @@ const darkColors: Colors = {
   dangerTint: '#43231F',
   warning: '#F7CB6B',
   warningTint: '#3B2E10',
+  warningFill: '#F7CB6B',
   success: '#7FDCA3',
   successTint: '#14301F',
   heroTop: '#1A2233',

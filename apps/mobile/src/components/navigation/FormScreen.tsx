@@ -20,7 +20,7 @@ interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'accessory'> {
   notice?: ReactNode
 }
 
-/** A form with one submit button. A failed save shows above the fields, wherever the form is scrolled to. */
+/** A form with one submit button. A failed save shows above that button, wherever the form is scrolled to. */
 export function FormScreen({ submitLabel, onSubmit, save, notice, ...screenProps }: FormScreenProps): ReactNode {
   const retry = async (): Promise<void> => void (await onSubmit())
   return (

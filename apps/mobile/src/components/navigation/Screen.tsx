@@ -5,12 +5,12 @@ import { type ReactNode, use } from 'react'
 import { goBack, HasListPaneContext } from './navigation'
 import { useAndroidBack } from './useAndroidBack'
 
-export interface ScreenProps extends Omit<PageProps, 'header'> {
+export interface ScreenProps extends Omit<PageProps, 'header' | 'footerNotice'> {
   title: string
   subtitle?: string
   /** Icon buttons at the top right. */
   actions?: ReactNode
-  /** Fixed below the title, such as tabs or the failure of a save. */
+  /** Stays in view, such as tabs or the failure of a save: below a fixed title, and otherwise above the footer. */
   accessory?: ReactNode
   /** For a step within a route. Defaults to leaving the route. */
   onBack?(): void
@@ -37,6 +37,7 @@ export function Screen({
   const hasBackButton = !(use(HasListPaneContext) && isBackHiddenWhenWide)
   // On a phone the title scrolls away with the content, which leaves room for the keyboard.
   const isTitleFixed = pageProps.isScrollable === false || !hasBackButton
+  const isAccessoryInFooter = !isTitleFixed && Boolean(pageProps.footer)
   const pageTitle = (
     <PageTitle
       title={title}
@@ -56,12 +57,12 @@ export function Screen({
         </XStack>
       )}
       {isTitleFixed && pageTitle}
-      {accessory}
+      {!isAccessoryInFooter && accessory}
     </YStack>
   )
 
   return (
-    <Page header={header} {...pageProps}>
+    <Page header={header} footerNotice={isAccessoryInFooter && accessory} {...pageProps}>
       {!isTitleFixed && pageTitle}
       {children}
     </Page>

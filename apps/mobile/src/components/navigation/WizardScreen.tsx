@@ -33,7 +33,7 @@ interface WizardScreenProps {
   next: ButtonProps & { isWrite?: boolean }
   /** Shows the previous step. The first step leaves the screen instead. */
   onBack(): void
-  /** Fixed below the progress bar, such as the failure of a save. */
+  /** Fixed above the buttons, such as the failure of a save. */
   notice?: ReactNode
   /** Remounted for each step, so the answers belong in the caller's form. */
   children: ReactNode
@@ -81,7 +81,6 @@ export function WizardScreen({
         <IconButton icon={XIcon} label={t`Close`} onPress={goBack} />
       </XStack>
       <ProgressBar value={stepNumber / stepCount} label={stepLabel} height={10} />
-      {notice}
     </YStack>
   )
   const footer = [
@@ -92,7 +91,13 @@ export function WizardScreen({
   return (
     <YStack flex={1}>
       {/* The key resets the scroll position for each step. */}
-      <Page key={stepIndex} header={header} footer={footer} isInert={isWrite && nextProps.isLoading}>
+      <Page
+        key={stepIndex}
+        header={header}
+        footer={footer}
+        footerNotice={notice}
+        isInert={isWrite && nextProps.isLoading}
+      >
         <Animated.View entering={animation?.duration(TRANSITION_DURATION_MS)}>
           <YStack gap="4">
             <YStack>

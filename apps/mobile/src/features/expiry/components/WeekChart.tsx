@@ -1,11 +1,10 @@
 import { getExpirySeverity } from '@keystow/core'
 import type { ExpiryWeek } from '@keystow/core/expiry'
-import { Card, type ColorName, Text, TONES, useIsLargeText, useIsWide, XStack, YStack } from '@keystow/ui'
+import { Card, type ColorName, Text, useIsLargeText, useIsWide, XStack, YStack } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import dayjs from 'dayjs'
 import type { ReactNode } from 'react'
 import { useNow } from '../../../components/hooks/useNow'
-import { SEVERITY_TONES } from '../../../components/items/ItemStatusBadge'
 import { useSettings } from '../../../stores/settings'
 
 const MAX_BAR_HEIGHT = 56
@@ -45,7 +44,8 @@ export function WeekChart({ weeks }: { weeks: readonly ExpiryWeek[] }): ReactNod
   function getBarColor({ earliestExpiry }: ExpiryWeek): ColorName {
     if (earliestExpiry === null) return 'line'
     const severity = getExpirySeverity(earliestExpiry, now, thresholds)
-    return severity ? TONES[SEVERITY_TONES[severity]].color : 'accent'
+    if (severity === null) return 'accent'
+    return severity === 'warning' ? 'warningFill' : 'danger'
   }
 
   const getBarHeight = ({ itemCount }: ExpiryWeek): number =>
