@@ -72,7 +72,7 @@ test('vaults that can no longer be read', async ({ app }) => {
     faults.add({ type: 'forbidden', matches: ({ url }) => /kv-identity-prod.*\/(keys|certificates)/.test(url.href) })
     faults.add({ type: 'unreachable', matches: ({ url }) => url.hostname.startsWith('kv-identity-dev') })
   })
-  await app.press('More actions')
+  await app.press('Vault list actions')
   await app.press('Refresh')
   await expect(app.getText(/4 of 8 vaults read/)).toBeVisible()
   await app.capture('vaults-stale')

@@ -11,5 +11,5 @@ test('11. in airplane mode, search finds cached item names and Create is disable
   await press('Vaults', 'tab')
   await press(/kv-payments-prod/)
   expect(await screen.findByRole('button', { name: 'New secret' })).toBeDisabled()
-  expect(screen.getByText("You're offline. Showing saved data; changes are off.")).toBeOnTheScreen()
+  expect(screen.getByText("You're offline. Saved data is read-only.")).toBeOnTheScreen()
 })

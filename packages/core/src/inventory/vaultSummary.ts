@@ -1,9 +1,10 @@
 import type { VaultError } from '../http/VaultError'
-import { summarizeExpiry } from '../model/expiryStatus'
+import { type ExpirySummary, summarizeExpiry } from '../model/expiryStatus'
 import { ITEM_KINDS, type ItemKind, type VaultItem } from '../model/item'
 import type { InventoryState, VaultLists } from './inventoryState'
 
 export interface VaultSummary {
+  /** Of the kinds that the user's role can list. */
   itemCount: number
   /** Why the vault is not up to date. Null when the only failures are kinds outside the user's role. */
   error: VaultError | null
@@ -20,7 +21,7 @@ export function summarizeVault(lists: VaultLists): VaultSummary {
   const relevantLists = (permittedKinds.length > 0 ? permittedKinds : ITEM_KINDS).map((kind) => lists[kind])
   const syncTimes = relevantLists.flatMap(({ syncedAt }) => syncedAt ?? [])
   return {
-    itemCount: ITEM_KINDS.reduce((count, kind) => count + lists[kind].items.length, 0),
+    itemCount: relevantLists.reduce((count, { items }) => count + items.length, 0),
     error: relevantLists.find(({ error }) => error)?.error ?? null,
     permittedKinds,
     syncedAt: syncTimes.length > 0 ? Math.min(...syncTimes) : null,
@@ -28,24 +29,28 @@ export function summarizeVault(lists: VaultLists): VaultSummary {
   }
 }
 
-const expiringCounts = new WeakMap<
+const cachedSummaries = new WeakMap<
   readonly VaultItem[],
-  { now: number; thresholdDays: readonly number[]; count: number }
+  { now: number; thresholdDays: readonly number[]; summary: ExpirySummary }
 >()
 
-function countExpiringInList(items: readonly VaultItem[], now: number, thresholdDays: readonly number[]): number {
-  const cached = expiringCounts.get(items)
-  if (cached?.now === now && cached.thresholdDays === thresholdDays) return cached.count
-  const count = summarizeExpiry(items, now, thresholdDays).itemCount
-  expiringCounts.set(items, { now, thresholdDays, count })
-  return count
+/** Only the lists that changed since the last call are scanned. */
+function summarizeLists(state: InventoryState, now: number, thresholdDays: readonly number[]): ExpirySummary[] {
+  function summarizeList(items: readonly VaultItem[]): ExpirySummary {
+    const cached = cachedSummaries.get(items)
+    if (cached?.now === now && cached.thresholdDays === thresholdDays) return cached.summary
+    const summary = summarizeExpiry(items, now, thresholdDays)
+    cachedSummaries.set(items, { now, thresholdDays, summary })
+    return summary
+  }
+  return [...state.lists.values()].flatMap((lists) => ITEM_KINDS.map((kind) => summarizeList(lists[kind].items)))
 }
 
-/** Counts the expired and expiring items of all vaults. Only the lists that changed since the last call are scanned. */
+/** Counts the expired and expiring items of all vaults. */
 export function countExpiringItems(state: InventoryState, now: number, thresholdDays: readonly number[]): number {
-  let count = 0
-  for (const lists of state.lists.values()) {
-    for (const kind of ITEM_KINDS) count += countExpiringInList(lists[kind].items, now, thresholdDays)
-  }
-  return count
+  return summarizeLists(state, now, thresholdDays).reduce((count, { itemCount }) => count + itemCount, 0)
+}
+
+export function hasExpiredItems(state: InventoryState, now: number, thresholdDays: readonly number[]): boolean {
+  return summarizeLists(state, now, thresholdDays).some(({ worstSeverity }) => worstSeverity === 'expired')
 }

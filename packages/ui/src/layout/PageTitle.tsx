@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { MIN_TOUCH_SIZE } from '../theme/tamaguiConfig'
+import { useIsSpacious } from './windowSize'
 
 /** A longer title, such as an item name of up to 127 characters, gets the smaller heading size. */
 const MAX_LARGE_TITLE_LENGTH = 40
-/** In a narrower window a pane is as wide as a phone, and a title beside actions has room for few large characters. */
-const SPACIOUS_WINDOW_WIDTH = 960
-const MAX_LARGE_TITLE_LENGTH_BESIDE_ACTIONS = 13
+/** In a pane as wide as a phone, a title beside actions has room for few large characters. */
+const MAX_LARGE_TITLE_LENGTH_BESIDE_ACTIONS = 9
 
 interface PageTitleProps {
   title: string
@@ -21,7 +20,7 @@ interface PageTitleProps {
 }
 
 export function PageTitle({ title, subtitle, actions, isTopRow, maxLineCount }: PageTitleProps): ReactNode {
-  const isCrowded = useWindowDimensions().width < SPACIOUS_WINDOW_WIDTH && actions !== undefined
+  const isCrowded = !useIsSpacious() && actions !== undefined
   const maxLargeLength = isCrowded ? MAX_LARGE_TITLE_LENGTH_BESIDE_ACTIONS : MAX_LARGE_TITLE_LENGTH
   return (
     <YStack gap={isTopRow ? 0 : '0.5'}>

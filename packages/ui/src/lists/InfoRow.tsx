@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
 import { XStack, YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
-import { useIsLargeText } from '../layout/windowSize'
+import { useIsLargeText, useIsSpacious } from '../layout/windowSize'
 
 /** A longer value goes below its label. */
 const MAX_INLINE_LENGTH = 28
+const MAX_SPACIOUS_INLINE_LENGTH = 48
 
 interface InfoRowProps {
   label: string
@@ -17,9 +18,10 @@ interface InfoRowProps {
 
 export function InfoRow({ label, children, isMonospace, action }: InfoRowProps): ReactNode {
   const isText = typeof children === 'string'
+  const maxLength = useIsSpacious() ? MAX_SPACIOUS_INLINE_LENGTH : MAX_INLINE_LENGTH
   // An action takes about as much room as a typical label.
-  const maxValueLength = MAX_INLINE_LENGTH - (action ? label.length : 0)
-  const isStacked = useIsLargeText() || (isText && children.length > maxValueLength)
+  const maxValueLength = maxLength - (action ? label.length : 0)
+  const isStacked = useIsLargeText() || (isText && (children.length > maxValueLength || children.includes('\n')))
   const Layout = isStacked ? YStack : XStack
 
   return (

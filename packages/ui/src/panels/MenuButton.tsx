@@ -50,15 +50,22 @@ export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetPro
 
 interface MenuButtonProps extends Pick<IconButtonProps, 'variant'> {
   title: string
+  /** Read by screen readers. Set it where a tablet shows the button beside another menu. */
+  label?: string
   actions: readonly MenuAction[]
 }
 
-export function MenuButton({ title, actions, variant }: MenuButtonProps): ReactNode {
+export function MenuButton({ title, label, actions, variant }: MenuButtonProps): ReactNode {
   const { t } = useLingui()
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
-      <IconButton icon={EllipsisIcon} label={t`More actions`} variant={variant} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={EllipsisIcon}
+        label={label ?? t`More actions`}
+        variant={variant}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet title={title} actions={actions} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   )

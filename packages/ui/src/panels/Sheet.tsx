@@ -11,6 +11,7 @@ import { YStack } from '../base/Stacks'
 import { Text } from '../base/Text'
 import { useColors } from '../theme/ThemeProvider'
 import { PAGE_MARGIN } from '../theme/tamaguiConfig'
+import { useRegisterSheet } from './openSheets'
 
 const MAX_SHEET_WIDTH = 520
 
@@ -37,6 +38,7 @@ export function Sheet({ title, isOpen, onClose, hasDraggableContent = true, chil
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
+  useRegisterSheet(isOpen)
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return

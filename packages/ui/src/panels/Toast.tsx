@@ -3,7 +3,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert'
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
 import XIcon from 'lucide-react-native/icons/x'
 import { createContext, type ReactNode, use, useEffect, useState } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -16,12 +16,14 @@ import { useAnnouncement } from '../base/useAnnouncement'
 import type { LabeledAction } from '../content/MessageBox'
 import { useIsLargeText, useIsWide } from '../layout/windowSize'
 import { PAGE_MARGIN } from '../theme/tamaguiConfig'
+import { useIsAnySheetOpen } from './openSheets'
 
 const SHORT_DURATION_MS = 3500
 const LONG_DURATION_MS = 8000
 const MAX_TOAST_WIDTH = 520
 /** Clears a page's footer. */
-const BOTTOM_MARGIN = 92
+const BOTTOM_MARGIN = 88
+const LARGE_TEXT_BOTTOM_MARGIN = 168
 
 export interface ToastOptions {
   message: string
@@ -46,15 +48,20 @@ const containerStyle = {
   pointerEvents: 'box-none',
 } as const
 
-/** On a phone, sheets fill the bottom of the screen. On a tablet, the top centre holds the detail pane's Back button. */
+/** Above the footer and the keyboard, where a toast hides neither Back nor the main button. A sheet moves it to the top. */
 function ToastPosition({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets()
-  return useIsWide() ? (
-    <KeyboardStickyView style={[containerStyle, { bottom: insets.bottom + BOTTOM_MARGIN, alignItems: 'flex-start' }]}>
+  const isAtTop = useIsAnySheetOpen()
+  const bottom = insets.bottom + (useIsLargeText() ? LARGE_TEXT_BOTTOM_MARGIN : BOTTOM_MARGIN)
+  // On a tablet, the left edge keeps it over the list pane.
+  const alignItems = useIsWide() ? 'flex-start' : 'center'
+  return (
+    <KeyboardStickyView
+      enabled={!isAtTop}
+      style={[containerStyle, { alignItems }, isAtTop ? { top: insets.top + 10 } : { bottom }]}
+    >
       {children}
     </KeyboardStickyView>
-  ) : (
-    <View style={[containerStyle, { top: insets.top + 10, alignItems: 'center' }]}>{children}</View>
   )
 }
 
@@ -79,6 +86,8 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
         gap="3"
         px="4"
         rounded="control"
+        borderWidth={1}
+        borderColor="outline"
         backgroundColor="panelControl"
       >
         <Icon icon={isError ? CircleAlertIcon : CircleCheckIcon} color="panelText" />

@@ -79,7 +79,7 @@ const ERROR_TEXTS: Record<VaultErrorKind, ErrorText> = {
   policyDenied: {
     icon: LockIcon,
     title: msg`Azure Policy doesn't allow this`,
-    message: msg`Change your choices, or ask the policy's owner for an exemption.`,
+    message: msg`Change what you entered, or ask the policy's owner for an exemption.`,
   },
   notFound: { title: msg`Not found in Azure`, message: msg`It may have been deleted or moved.` },
   alreadyExists: {

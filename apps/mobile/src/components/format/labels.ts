@@ -31,3 +31,8 @@ export function getContentTypeLabel(contentType: string): string {
   const format = getSecretFormat(contentType)
   return format ? getFormatLabel(format) : contentType
 }
+
+/** A zero-width space lets a host name wrap between its labels, not inside one. */
+export function allowBreaksAfterDots(text: string): string {
+  return text.replaceAll('.', '.\u200B')
+}

@@ -13,7 +13,7 @@ export function UnknownLinkScreen(): ReactNode {
         title={t`This link leads nowhere`}
         message={t`Keystow has no screen at this address.`}
       >
-        <Button label={t`Open Keystow`} onPress={() => router.replace('/')} />
+        <Button label={t`Go to the start`} onPress={() => router.replace('/')} />
       </StateView>
     </Page>
   )

@@ -40,13 +40,16 @@ export function SplitView({ listPanes, children }: SplitViewProps): ReactNode {
   const isWide = useIsWide()
   const insets = useSafeAreaInsets()
   const activeTab = useActiveTab()
+  const segments: readonly string[] = useSegments()
+  // A settings page has its list beside it, also when another tab opened it.
+  const listTab = segments[1] === 'settings' ? 'settings' : activeTab
   const listPaneWidth = getListPaneWidth(useWindowDimensions().width)
-  const isFullWidthRoute = FULL_WIDTH_ROUTES.includes(useSegments().at(-1) ?? '')
-  const ListPane = listPanes[activeTab]
+  const isFullWidthRoute = FULL_WIDTH_ROUTES.includes(segments.at(-1) ?? '')
+  const ListPane = listPanes[listTab]
 
   return (
     <XStack flex={1} items="stretch">
-      {isWide && <TabRail activeTab={activeTab} />}
+      {isWide && <TabRail activeTab={listTab} />}
       {isWide && ListPane && (
         <YStack w={listPaneWidth} display={isFullWidthRoute ? 'none' : 'flex'} borderRightWidth={1} borderColor="line">
           <SafeAreaInsetsContext value={{ ...insets, left: 0, right: 0 }}>
@@ -60,7 +63,9 @@ export function SplitView({ listPanes, children }: SplitViewProps): ReactNode {
       )}
       <YStack flex={1}>
         <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>
-          <HasListPaneContext value={isWide && ListPane !== undefined}>{children}</HasListPaneContext>
+          <HasListPaneContext value={isWide && ListPane !== undefined && listTab === activeTab}>
+            {children}
+          </HasListPaneContext>
         </SafeAreaInsetsContext>
       </YStack>
     </XStack>

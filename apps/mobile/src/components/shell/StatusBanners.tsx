@@ -30,11 +30,7 @@ export function StatusBanners({ children }: { children: ReactNode }): ReactNode 
               action={{ label: t`Exit demo`, onPress: accountManager.openActiveAccount }}
             />
           ) : (
-            <Banner
-              tone="warning"
-              icon={WifiOffIcon}
-              message={t`You're offline. Showing saved data; changes are off.`}
-            />
+            <Banner tone="warning" icon={WifiOffIcon} message={t`You're offline. Saved data is read-only.`} />
           )}
         </YStack>
       )}

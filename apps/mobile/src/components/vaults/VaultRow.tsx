@@ -29,7 +29,7 @@ function getSubtitle(vault: KnownVault, summary: VaultSummary, now: number): str
     return age ? t`${cause}\nSaved ${age}` : cause
   }
   const region = hasVaultResource(vault) && formatRegion(vault.location)
-  if (isIncomplete) return joinDetails(region, itemCount > 0 ? t`${itemCount} so far…` : t`Reading…`)
+  if (isIncomplete) return joinDetails(region, itemCount > 0 ? t`${itemCount} read…` : t`Reading…`)
   return joinDetails(region, plural(itemCount, { one: '# item', other: '# items' }), describeRole(permittedKinds))
 }
 

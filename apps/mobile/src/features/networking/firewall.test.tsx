@@ -100,7 +100,7 @@ describe('the firewall editor', () => {
     await addAddresses('10.0.0.4; 192.0.2.17')
 
     expect(
-      screen.getByText('10.0.0.4 has private addresses. Add their subnet instead. 192.0.2.17 is already in the list.')
+      screen.getByText('10.0.0.4 is in a private range. Add its subnet instead. 192.0.2.17 is already in the list.')
     ).toBeOnTheScreen()
   })
 

@@ -121,7 +121,7 @@ describe('private DNS', () => {
 
     await press('Save')
     expect(await screen.findByText('From 3600 to 60 seconds')).toBeOnTheScreen()
-    await press('Replace their version')
+    await press('Replace it')
 
     expect(await screen.findByText('10.0.1.26')).toBeOnTheScreen()
   })

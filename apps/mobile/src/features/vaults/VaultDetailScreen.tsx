@@ -6,7 +6,7 @@ import {
   type KnownVault,
   type Vault,
 } from '@keystow/core'
-import { type MenuAction, MenuButton, TabStrip, useIsWide } from '@keystow/ui'
+import { type MenuAction, MenuButton, TabStrip } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import { router, useLocalSearchParams } from 'expo-router'
 import ArchiveIcon from 'lucide-react-native/icons/archive'
@@ -38,13 +38,21 @@ interface VaultDetailScreenProps {
   deletedTab: ComponentType<{ vault: KnownVault }>
 }
 
-function NewItemButton({ vault, kind }: { vault: KnownVault; kind: ItemKind }): ReactNode {
+function NewItemButton({
+  vault,
+  kind,
+  isCompact,
+}: {
+  vault: KnownVault
+  kind: ItemKind
+  isCompact: boolean
+}): ReactNode {
   const label = { secret: t`New secret`, key: t`New key`, certificate: t`New certificate` }[kind]
   return (
     <WriteButton
       icon={PlusIcon}
       label={label}
-      isCompact={useIsWide()}
+      isCompact={isCompact}
       onPress={() => router.navigate(getVaultHref(vault.name, `/new-${kind}`))}
     />
   )
@@ -95,8 +103,10 @@ export function VaultDetailScreen({
 
   const { error, syncedAt } = useItemList(vault.name, kind ?? 'secret')
   const isUnreadable = error !== null && syncedAt === null
-  const newItemButton = kind && !isUnreadable && <NewItemButton vault={vault} kind={kind} />
   const isButtonInHeader = useWindowDimensions().width >= HEADER_BUTTON_MIN_WIDTH
+  const newItemButton = kind && !isUnreadable && (
+    <NewItemButton vault={vault} kind={kind} isCompact={isButtonInHeader} />
+  )
 
   return (
     <Screen

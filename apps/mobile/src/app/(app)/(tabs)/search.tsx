@@ -7,7 +7,11 @@ import { SearchScreen } from '../../../features/search/SearchScreen'
 export default function SearchRoute(): ReactNode {
   const { t } = useLingui()
   return (
-    <SplitTabRoute icon={VaultIcon} title={t`Select a result`} message={t`The vault or item opens here.`}>
+    <SplitTabRoute
+      icon={VaultIcon}
+      title={t`Results open here`}
+      message={t`Search on the left, then select a vault or an item.`}
+    >
       <SearchScreen />
     </SplitTabRoute>
   )

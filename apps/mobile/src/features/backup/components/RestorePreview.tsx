@@ -55,7 +55,8 @@ function groupByStatus(plan: readonly RestoreItem[]): ListGroup<RestoreItem>[] {
 function RestoreRow({ entry, error }: RestoreItem): ReactNode {
   const description = error && describeError(error)
   const subtitle = description ? `${description.title}. ${description.message}` : getKindLabel(entry.kind)
-  return <ListRow {...ITEM_APPEARANCE[entry.kind]} title={entry.name} subtitle={subtitle} />
+  const appearance = description ? ({ icon: description.icon, tone: 'danger' } as const) : ITEM_APPEARANCE[entry.kind]
+  return <ListRow {...appearance} title={entry.name} subtitle={subtitle} />
 }
 
 function BackupWarnings({ vault, manifest }: { vault: KnownVault; manifest: BackupManifest }): ReactNode {

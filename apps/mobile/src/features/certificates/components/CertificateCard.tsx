@@ -3,6 +3,7 @@ import FileBadgeIcon from 'lucide-react-native/icons/file-badge'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
+import { allowBreaksAfterDots } from '../../../components/format/labels'
 
 const SEAL_SIZE = 240
 const TICK_RADIUS = 88
@@ -19,11 +20,6 @@ interface CertificateCardProps {
   label: string
   title: string
   caption: string
-}
-
-/** A zero-width space lets a host name wrap between its labels, not inside one. */
-function allowBreaksAfterDots(text: string): string {
-  return text.replaceAll('.', '.\u200B')
 }
 
 /** The app's dial motif as a seal in the card's corner. */

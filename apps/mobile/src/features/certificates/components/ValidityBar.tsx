@@ -29,7 +29,7 @@ export function ValidityBar({ notBefore, notAfter }: ValidityBarProps): ReactNod
     const duration = formatDuration(Math.abs(notAfter - now))
     if (isEarly) return t`Not valid yet`
     if (severity === 'expired') return t`Expired ${duration} ago`
-    return severity ? t`Expires in ${duration}` : t`Valid for ${duration}`
+    return severity ? t`Expires in ${duration}` : t`Valid for another ${duration}`
   }
 
   return (

@@ -1,5 +1,15 @@
 import type { IssuerAdministrator } from '@keystow/core/certificates'
-import { ButtonRow, Field, IconButton, Input, Text, TextButton, XStack, YStack } from '@keystow/ui'
+import {
+  ButtonRow,
+  Field,
+  IconButton,
+  Text,
+  TextButton,
+  TextField,
+  type TextFieldProps,
+  XStack,
+  YStack,
+} from '@keystow/ui'
 import { t } from '@lingui/core/macro'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import XIcon from 'lucide-react-native/icons/x'
@@ -16,15 +26,15 @@ interface AdministratorFieldsProps {
 export function AdministratorFields({ value, error, onChange }: AdministratorFieldsProps): ReactNode {
   function renderAdministrator(administrator: IssuerAdministrator, index: number): ReactNode {
     const position = index + 1
-    const bindInput = (name: keyof IssuerAdministrator, field: string): Parameters<typeof Input>[0] => ({
-      label: t`${field} of administrator ${position}`,
-      placeholder: field,
+    const bindInput = (name: keyof IssuerAdministrator, field: string): TextFieldProps => ({
+      label: field,
+      'aria-label': t`${field} of administrator ${position}`,
       value: administrator[name],
       onChangeText: (text) =>
         onChange(value.map((other, otherIndex) => (otherIndex === index ? { ...other, [name]: text } : other))),
     })
     return (
-      <YStack key={position} gap="2">
+      <YStack key={position} gap="3">
         <XStack>
           <Text variant="strong" fill>{t`Administrator ${position}`}</Text>
           <IconButton
@@ -34,11 +44,11 @@ export function AdministratorFields({ value, error, onChange }: AdministratorFie
           />
         </XStack>
         <ButtonRow>
-          <Input autoCapitalize="words" {...bindInput('firstName', t`First name`)} />
-          <Input autoCapitalize="words" {...bindInput('lastName', t`Last name`)} />
+          <TextField autoCapitalize="words" {...bindInput('firstName', t`First name`)} />
+          <TextField autoCapitalize="words" {...bindInput('lastName', t`Last name`)} />
         </ButtonRow>
-        <Input keyboardType="email-address" {...bindInput('email', t`E-mail`)} />
-        <Input keyboardType="phone-pad" {...bindInput('phone', t`Phone`)} />
+        <TextField keyboardType="email-address" {...bindInput('email', t`E-mail`)} />
+        <TextField keyboardType="phone-pad" {...bindInput('phone', t`Phone`)} />
       </YStack>
     )
   }

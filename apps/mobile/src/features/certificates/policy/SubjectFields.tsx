@@ -23,7 +23,7 @@ export function SubjectFields({ form }: PolicyFieldsProps): ReactNode {
         multiline
         label={t`Alternative names`}
         placeholder={'www.example.com\n*.example.com'}
-        hint={t`Host names or e-mail addresses, one a line`}
+        hint={t`Host names or e-mail addresses, one per line`}
         {...bindTextField(form, 'alternativeNames')}
       />
       <TextField

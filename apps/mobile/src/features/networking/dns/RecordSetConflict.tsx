@@ -46,8 +46,8 @@ export function ConflictNotice({
       isAlert
       tone="warning"
       title={expected ? t`Someone else changed this record set` : t`This record set already exists`}
-      message={t`Nothing was written, and your edit is kept. Saving replaces their version.`}
-      action={{ label: t`Use their version`, onPress: () => onUseCurrent(current) }}
+      message={t`Nothing was written, and your edit is kept. Saving replaces the version in Azure.`}
+      action={{ label: t`Use Azure's version`, onPress: () => onUseCurrent(current) }}
     />
   )
 }
@@ -70,7 +70,7 @@ export function ConflictDetails({ conflict: { expected, current } }: { conflict:
     detail: t`The records and the TTL are the same.`,
   } as const
   return (
-    <Section title={expected ? t`Their change` : t`Their version`}>
+    <Section title={expected ? t`Their change` : t`In Azure`}>
       <ChangeList changes={changes.length > 0 ? changes : [metadataChange]} />
     </Section>
   )

@@ -127,7 +127,7 @@ export function RecordSetEditor({ zone, recordSet }: { zone: ZoneReference; reco
           />
         )
       }
-      submitLabel={shownConflict?.operation === 'save' && shownConflict.current ? t`Replace their version` : t`Save`}
+      submitLabel={shownConflict?.operation === 'save' && shownConflict.current ? t`Replace it` : t`Save`}
       save={write}
       notice={shownConflict ? <ConflictNotice conflict={shownConflict} onUseCurrent={adoptVersion} /> : deletionNotice}
       onSubmit={form.submitForm}

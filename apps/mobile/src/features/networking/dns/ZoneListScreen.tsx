@@ -9,7 +9,7 @@ import SearchXIcon from 'lucide-react-native/icons/search-x'
 import SignpostIcon from 'lucide-react-native/icons/signpost'
 import { type ReactNode, useState } from 'react'
 import { ErrorNotice, RequestFallback } from '../../../components/errors/ErrorViews'
-import { joinDetails } from '../../../components/format/labels'
+import { allowBreaksAfterDots, joinDetails } from '../../../components/format/labels'
 import { useReloadingRequest } from '../../../components/hooks/useReloadingRequest'
 import { WriteButton } from '../../../components/navigation/FormScreen'
 import { Screen } from '../../../components/navigation/Screen'
@@ -17,11 +17,14 @@ import { useScope } from '../../../stores/useScope'
 import { getNetworkingHref, getZoneHref } from '../networkingHrefs'
 import { useTenantSubscriptions } from '../useTenantSubscriptions'
 
+/** A longer name may not fit one line of a small phone. */
+const MAX_UNBROKEN_LENGTH = 24
+
 function ZoneRow({ vault, zone }: { vault: Vault; zone: DnsZone }): ReactNode {
   return (
     <ListRow
       icon={SignpostIcon}
-      title={zone.name}
+      title={zone.name.length > MAX_UNBROKEN_LENGTH ? allowBreaksAfterDots(zone.name) : zone.name}
       subtitle={getResourceIdSegment(zone.id, 'resourceGroups')}
       onPress={() => router.navigate(getZoneHref(vault.name, zone.id, 'zone'))}
     >

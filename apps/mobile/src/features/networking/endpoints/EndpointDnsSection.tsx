@@ -78,7 +78,7 @@ export function EndpointDnsSection({ vault, connection }: { vault: Vault; connec
       <MessageBox
         tone="warning"
         title={problem}
-        message={t`Apps in this network won't find the endpoint, unless your own DNS servers, or a zone that you can't read, handle it.`}
+        message={t`Apps in this network won't find the endpoint. Ignore this if your own DNS servers or another zone resolve it.`}
         action={isOffline ? undefined : { label: t`Set up DNS`, onPress: () => repairDns(dns) }}
       />
     )

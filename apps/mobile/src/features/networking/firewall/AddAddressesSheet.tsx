@@ -23,8 +23,8 @@ function describeProblem({ text, problem }: RefusedIpEntry): string {
     ipv6: t`${entry} is IPv6. The firewall takes only IPv4.`,
     addressSpan: t`${entry} needs CIDR notation, such as 203.0.113.0/24.`,
     allAddresses: t`${entry} is the whole internet. Set the default action to Allow instead.`,
-    private: t`${entry} has private addresses. Add their subnet instead.`,
-    reserved: t`${entry} has reserved addresses, which the internet doesn't use.`,
+    private: t`${entry} is in a private range. Add its subnet instead.`,
+    reserved: t`${entry} is in a reserved range, which the internet doesn't use.`,
     duplicate: t`${entry} is already in the list.`,
     tooMany: t`${entry} is over Azure's limit of ${MAX_IP_RULE_COUNT} rules.`,
   }[problem]

@@ -21,7 +21,7 @@ export function RuleRow({ rule, title, change, onRemove, onRestore, ...rowProps 
     return (
       <ListRow
         title={title}
-        subtitle={t`Applies until you save`}
+        subtitle={t`Goes when you save`}
         status={<Badge tone="danger" label={t`Removed`} />}
         action={<IconButton variant="plain" icon={UndoIcon} label={t`Keep ${title}`} onPress={onRestore} />}
       />

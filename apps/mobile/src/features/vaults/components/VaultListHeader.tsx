@@ -1,4 +1,4 @@
-import { countExpiringItems, getSyncProgress } from '@keystow/core/inventory'
+import { countExpiringItems, getSyncProgress, hasExpiredItems } from '@keystow/core/inventory'
 import {
   ActionCard,
   ButtonRow,
@@ -12,7 +12,7 @@ import {
   XStack,
   YStack,
 } from '@keystow/ui'
-import { t } from '@lingui/core/macro'
+import { plural, t } from '@lingui/core/macro'
 import { router } from 'expo-router'
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock'
 import PlusIcon from 'lucide-react-native/icons/plus'
@@ -34,7 +34,7 @@ function SyncProgress(): ReactNode {
   const progress = useInventory(getSyncProgress)
   if (useIsOffline() || progress === null) return null
   return (
-    <YStack position="absolute" l={0} r={0} b={-7}>
+    <YStack position="absolute" l={0} r={0} b={-9}>
       <ProgressBar value={progress} label={t`Reading vaults`} height={3} />
     </YStack>
   )
@@ -48,14 +48,18 @@ function VaultListMenu({ variant }: { variant?: 'onHero' }): ReactNode {
     { label: t`Refresh`, icon: RefreshIcon, isDisabled: isOffline, onPress: inventory.syncAll },
     { label: t`Deleted vaults`, icon: TrashIcon, onPress: () => openScreen('/deleted-vaults') },
   ]
-  return <MenuButton title={t`Vaults`} variant={variant} actions={actions} />
+  return <MenuButton title={t`Vaults`} label={t`Vault list actions`} variant={variant} actions={actions} />
 }
 
 function ExpiringCard(): ReactNode {
   const now = useNow()
   const { thresholds } = useSettings()
   const expiringCount = useInventory((state) => countExpiringItems(state, now, thresholds))
-  const title = expiringCount > 0 ? t`${expiringCount} expiring\nsoon` : t`Check\nexpiry`
+  const includesExpired = useInventory((state) => hasExpiredItems(state, now, thresholds))
+  const countTitle = includesExpired
+    ? plural(expiringCount, { one: '# needs\nattention', other: '# need\nattention' })
+    : t`${expiringCount} expiring\nsoon`
+  const title = expiringCount > 0 ? countTitle : t`Check\nexpiry`
   return (
     <ActionCard variant="primary" icon={CalendarClockIcon} title={title} onPress={() => router.navigate('/expiry')} />
   )
@@ -83,7 +87,7 @@ export function VaultsHero({ accountButton }: { accountButton: ReactNode }): Rea
         {accountButton}
         {!isWide && <VaultListMenu variant="onHero" />}
       </XStack>
-      <YStack>
+      <YStack mb="1">
         <PageTitle title={isWide ? t`Overview` : t`Vaults`} subtitle={subtitle} />
         {!isWide && <SyncProgress />}
       </YStack>
