@@ -34,7 +34,8 @@ export interface MessageBoxProps {
 
 export function MessageBox({ tone = 'accent', icon, title, message, action, isAlert }: MessageBoxProps): ReactNode {
   const { color, tint } = TONES[tone]
-  const isActionBelow = useIsLargeText() || message !== undefined
+  const isLargeText = useIsLargeText()
+  const isActionBelow = isLargeText || message !== undefined
   useAnnouncement(isAlert ? title : undefined)
   const actionButton = action && <TextButton {...action} isUnderlined color={color} />
 
@@ -48,10 +49,10 @@ export function MessageBox({ tone = 'accent', icon, title, message, action, isAl
       rounded="control"
       backgroundColor={tint}
     >
-      <YStack pt="3">
+      <YStack pt={isLargeText ? '5' : '3'}>
         <Icon icon={icon ?? DEFAULT_ICONS[tone] ?? InfoIcon} color={color} />
       </YStack>
-      <YStack flex={1} pt={11} pb={action && isActionBelow ? 0 : 11}>
+      <YStack flex={1} pt={11} pb={action && isActionBelow && !isLargeText ? 0 : 11}>
         <Text variant="strong" color={color}>
           {title}
         </Text>

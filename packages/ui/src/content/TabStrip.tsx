@@ -5,7 +5,7 @@ import { Text } from '../base/Text'
 import { Touchable } from '../base/Touchable'
 import type { Option } from '../forms/Option'
 import { useIsLargeText } from '../layout/windowSize'
-import { MIN_TOUCH_SIZE } from '../theme/tamaguiConfig'
+import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '../theme/tamaguiConfig'
 
 /** With less room than this per tab, the labels get smaller and spread across the strip. */
 const SPACIOUS_TAB_WIDTH = 92
@@ -35,7 +35,9 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ flexGrow: 1 }}
+        // It reaches the screen's edges, so that part of the next label shows when the tabs do not fit.
+        style={{ marginHorizontal: -PAGE_MARGIN }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: PAGE_MARGIN }}
       >
         <XStack
           role="tablist"

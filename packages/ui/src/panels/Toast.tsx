@@ -91,7 +91,7 @@ function Toast({ toast: { message, isError, action }, onClose }: { toast: ToastO
         backgroundColor="panelControl"
       >
         <Icon icon={isError ? CircleAlertIcon : CircleCheckIcon} color="panelText" />
-        <Text color="panelText" numberOfLines={isLargeText ? 8 : 4} style={{ marginVertical: 12 }}>
+        <Text color="panelText" numberOfLines={isLargeText ? 6 : 4} style={{ marginVertical: 12 }}>
           {message}
         </Text>
         {action && (
