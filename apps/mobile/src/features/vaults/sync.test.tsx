@@ -1,4 +1,4 @@
-import { addSecret, addUser, getVault, grantRoles } from '@keystow/fake-cloud'
+import { addSecret, addUser, addVault, getVault, grantRoles } from '@keystow/fake-cloud'
 import { act, screen } from '@testing-library/react-native'
 import { advanceTime, press, setAppState } from '../../../tests/support/interactions'
 import { fillCache, relaunchOffline } from '../../../tests/support/relaunch'
@@ -130,4 +130,15 @@ test('a vault that was opened by its address can be removed from the list', asyn
 
   expect(await screen.findByText(/7 of 8 vaults read/)).toBeOnTheScreen()
   expect(screen.queryByText('kv-partner-prod')).not.toBeOnTheScreen()
+})
+
+test('pulling the vault list down shows a vault that was created elsewhere', async () => {
+  const { cloud } = await renderApp()
+  await screen.findByText(/7 of 8 vaults read/)
+  addVault(cloud.state, cloud.state.subscriptions[0], { name: 'kv-added-prod' })
+  const [list] = screen.container.queryAll(({ props }) => props.refreshControl)
+
+  await act(() => list.props.refreshControl.props.onRefresh())
+
+  expect(await screen.findByText('kv-added-prod')).toBeOnTheScreen()
 })
