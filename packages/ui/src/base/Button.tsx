@@ -67,7 +67,7 @@ export function Button({
   )
 }
 
-interface TextButtonProps extends Pick<ButtonProps, 'label' | 'description' | 'onPress' | 'icon' | 'isDisabled'> {
+interface TextButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isDisabled'> {
   color?: ColorName
   /** For a button beside text of the same colour. */
   isUnderlined?: boolean
@@ -75,7 +75,6 @@ interface TextButtonProps extends Pick<ButtonProps, 'label' | 'description' | 'o
 
 export function TextButton({
   label,
-  description,
   onPress,
   icon,
   isDisabled,
@@ -83,13 +82,7 @@ export function TextButton({
   color = 'accent',
 }: TextButtonProps): ReactNode {
   return (
-    <Touchable
-      aria-label={description ?? label}
-      feedback="fade"
-      disabled={isDisabled}
-      onPress={onPress}
-      style={{ flexShrink: 1 }}
-    >
+    <Touchable aria-label={label} feedback="fade" disabled={isDisabled} onPress={onPress} style={{ flexShrink: 1 }}>
       <XStack minH={MIN_TOUCH_SIZE} minW={MIN_TOUCH_SIZE} gap="1.5">
         {icon && <Icon icon={icon} size={18} color={color} />}
         <Text variant="strong" color={color} style={isUnderlined && { textDecorationLine: 'underline' }}>

@@ -1,8 +1,9 @@
 import { toVaultError, type VaultError } from '@keystow/core'
 import { ToastContext } from '@keystow/ui'
 import { t } from '@lingui/core/macro'
-import { use, useEffect, useRef, useState } from 'react'
+import { use, useRef, useState } from 'react'
 import { describeError } from '../errors/describeError'
+import { useMountedRef } from './useMountedRef'
 
 export interface ActionStatus {
   isPending: boolean
@@ -21,13 +22,7 @@ export interface Action<Arguments extends unknown[]> extends ActionStatus {
 function useReportAfterUnmount(): (error: VaultError) => void {
   // Null on the lock screen, which lies above the toasts.
   const showToast = use(ToastContext)
-  const isMountedRef = useRef(false)
-  useEffect(() => {
-    isMountedRef.current = true
-    return () => {
-      isMountedRef.current = false
-    }
-  }, [])
+  const isMountedRef = useMountedRef()
 
   return (error) => {
     if (isMountedRef.current) return

@@ -1,8 +1,9 @@
 import { createVaultSetup, type VaultInput, type VaultSetup } from '@keystow/core/vaults'
 import { useToast } from '@keystow/ui'
 import { useLingui } from '@lingui/react/macro'
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 import { type ActionStatus, useAction } from '../../components/hooks/useAction'
+import { useMountedRef } from '../../components/hooks/useMountedRef'
 import { useScope } from '../../stores/useScope'
 
 interface VaultSetupControls {
@@ -19,14 +20,7 @@ export function useVaultSetup(): VaultSetupControls {
   const { api, inventory, services, signal } = useScope()
   const showToast = useToast()
   const [setup, setSetup] = useState<VaultSetup | null>(null)
-  const isMountedRef = useRef(false)
-
-  useEffect(() => {
-    isMountedRef.current = true
-    return () => {
-      isMountedRef.current = false
-    }
-  }, [])
+  const isMountedRef = useMountedRef()
 
   function reportInToast({ input: { name }, store }: VaultSetup): void {
     if (isMountedRef.current || signal.aborted) return
